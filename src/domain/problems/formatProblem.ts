@@ -1,0 +1,44 @@
+import { formatNumber } from '../formatNumber';
+import { applyOperation } from './operands';
+import type { Operation, Problem } from './types';
+
+export const OPERATION_SYMBOLS = {
+  add: '+',
+  sub: '−',
+  mul: '×',
+  div: '÷',
+} as const satisfies Record<Operation, string>;
+
+export type Term = {
+  /** Empty for the first operand. */
+  symbol: '' | (typeof OPERATION_SYMBOLS)[Operation];
+  magnitude: number;
+};
+
+export function listTerms({ operation, operands }: Problem): Term[] {
+  return operands.map((operand, operandIndex) => {
+    const symbol = OPERATION_SYMBOLS[operand < 0 ? 'sub' : operation];
+    return {
+      symbol: operandIndex === 0 ? '' : symbol,
+      magnitude: Math.abs(operand),
+    };
+  });
+}
+
+/** Formats `problem` on one line, such as "1,200 − 5 + 3". */
+export function formatProblem(problem: Problem): string {
+  return listTerms(problem)
+    .map(({ symbol, magnitude }) => `${symbol} ${formatNumber(magnitude)}`)
+    .join(' ')
+    .trim();
+}
+
+/** Returns the total after each operand. The last total is the answer. */
+export function listRunningTotals({ operation, operands }: Problem): number[] {
+  let total = 0;
+  return operands.map((operand, operandIndex) => {
+    total =
+      operandIndex === 0 ? operand : applyOperation(operation, total, operand);
+    return total;
+  });
+}
