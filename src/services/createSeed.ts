@@ -1,0 +1,4 @@
+/** Returns a random unsigned 32-bit integer. */
+export function createSeed(): number {
+  return Math.floor(Math.random() * 2 ** 32);
+}
