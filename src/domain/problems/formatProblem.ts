@@ -17,7 +17,9 @@ export type Term = {
 
 export function listTerms({ operation, operands }: Problem): Term[] {
   return operands.map((operand, operandIndex) => {
-    const symbol = OPERATION_SYMBOLS[operand < 0 ? 'sub' : operation];
+    // A typed column sum can subtract 0, which is stored as -0.
+    const isNegative = operand < 0 || Object.is(operand, -0);
+    const symbol = OPERATION_SYMBOLS[isNegative ? 'sub' : operation];
     return {
       symbol: operandIndex === 0 ? '' : symbol,
       magnitude: Math.abs(operand),

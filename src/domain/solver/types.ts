@@ -1,5 +1,5 @@
 import type { BeadMove } from '../abacus/beadMove';
-import type { Technique } from '../problems/types';
+import type { Operation, Technique } from '../problems/types';
 
 /** The change of one column by a digit, a carry or a borrow. */
 export type ColumnChange = {
@@ -85,3 +85,29 @@ export type StepOfKind<Kind extends SolutionStep['kind']> = Extract<
   SolutionStep,
   { kind: Kind }
 >;
+
+export type MistakeKind =
+  | 'missedCarry'
+  | 'missedBorrow'
+  | 'digitInsteadOfComplement'
+  | 'omittedComplement'
+  | 'forgottenHeavenBead'
+  | 'wrongColumn'
+  | 'wrongOperation'
+  | 'skippedOperand'
+  | 'transposedDigits'
+  | 'skippedProduct'
+  | 'shiftedProduct'
+  | 'shiftedQuotient'
+  | 'leftoverRemainder';
+
+/** A single mistake, and the abacus value that it leads to. */
+export type MistakeCandidate = {
+  kind: MistakeKind;
+  value: number;
+  columnIndex?: number;
+  /** For 'skippedOperand': the operand's magnitude. */
+  operand?: number;
+  /** For 'wrongOperation': the operation that was applied. */
+  operation?: Operation;
+};
