@@ -16,6 +16,7 @@ import {
   DURATIONS_SEC,
   SESSION_MODES,
 } from '../../domain/sessions/setup';
+import { problemSchema } from './problemSchema';
 import {
   countSchema,
   createListSchema,
@@ -79,15 +80,6 @@ const firstAttemptsSchema = createObjectSchema<FirstAttempts>(
   },
   EMPTY_HISTORY.firstAttempts,
 );
-
-const problemSchema = v.object({
-  operation: v.picklist(OPERATIONS),
-  operands: v.pipe(
-    v.array(v.pipe(v.number(), v.safeInteger())),
-    v.minLength(2),
-  ),
-  answer: countSchema,
-});
 
 export const sessionHistorySchema = createObjectSchema<SessionHistory>(
   {
