@@ -5,14 +5,17 @@ const UINT32_RANGE = 2 ** 32;
 // The Park–Miller generator is exact in doubles: MULTIPLIER × MODULUS < 2^53.
 const MODULUS = 2 ** 31 - 1;
 const MULTIPLIER = 48271;
-const HASH_MULTIPLIERS = [0x7feb352d, 0x846ca68b, 0x7feb352d];
+const HASH_ROUND_COUNT = 4;
+const HASH_INCREMENT = 0x9e3779b9;
 
-/** Hashes `seed` by folding and multiplying, so that close seeds diverge. */
+/** Hashes `seed`. Each round is quadratic; a linear one correlates consecutive seeds. */
 function hashSeed(seed: number): number {
-  return HASH_MULTIPLIERS.reduce((hash, multiplier) => {
-    const folded = hash + Math.floor(hash / 2 ** 16) + 1;
-    return (Math.imul(folded, multiplier) + UINT32_RANGE) % UINT32_RANGE;
-  }, Math.abs(seed));
+  let hash = Math.abs(seed);
+  for (let round = 0; round < HASH_ROUND_COUNT; round++) {
+    const folded = hash + Math.floor(hash / 2 ** 16) + HASH_INCREMENT;
+    hash = (Math.imul(folded, 2 * folded + 1) + UINT32_RANGE) % UINT32_RANGE;
+  }
+  return hash;
 }
 
 /** Creates a repeatable source from the integer `seed`. */

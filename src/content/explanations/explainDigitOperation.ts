@@ -87,9 +87,9 @@ function explainBorrow(operation: DigitOperation): string {
   )}`;
   return zeroCount === 0
     ? `${opening}, then add ${complement}.`
-    : `${opening}, turn ${
+    : `${opening}, change ${
         zeroCount === 1 ? 'the' : 'each'
-      } 0 on the way to 9, then add ${complement}.`;
+      } 0 in between to 9, then add ${complement}.`;
 }
 
 function explainTechnique(operation: DigitOperation): string {

@@ -40,30 +40,31 @@ export function explainQuotientDigit(
 ): Explanation {
   const { trialDigit, estimateDividend, estimateDivisor } = step;
   const divisor = getDivisor(problem);
-  const leadingDigits = formatNumber(step.leadingDigits);
-  const position = step.doesDivisorFit
-    ? `${formatNumber(
-        divisor,
-      )} fits into ${leadingDigits}, so go **two** rods left of it.`
-    : `${formatNumber(
-        divisor,
-      )} doesn’t fit into ${leadingDigits}, so go **one** rod left of it.`;
+  const [verb, distance] = step.doesDivisorFit
+    ? ['fits', '**two** rods']
+    : ['doesn’t fit', '**one** rod'];
+  const comparison = `${formatNumber(divisor)} ${verb} into ${formatNumber(
+    step.leadingDigits,
+  )}`;
+  const position = `${comparison}, so the answer digit goes ${distance} to the left.`;
   const frequency = step.isCapped
     ? 'over nine times'
     : describeFrequency(trialDigit);
-  const estimate = `goes into ${estimateDividend} ${frequency}`;
+  const estimate = `${estimateDivisor} goes into ${estimateDividend} ${frequency}`;
   const target = `${formatBold(trialDigit)} on ${describeColumn(
     step.columnIndex,
   )}`;
-  return divisor === estimateDivisor
-    ? {
-        heading: `${divisor} into ${estimateDividend} goes ${trialDigit}`,
-        text: `${position} ${divisor} ${estimate}: set ${target}.`,
-      }
-    : {
-        heading: `Try ${trialDigit}`,
-        text: `${position} Guess with first digits: ${estimateDivisor} ${estimate}. Try ${target}.`,
-      };
+  // A one-digit divisor gives the exact quotient digit, not an estimate.
+  if (divisor === estimateDivisor) {
+    return {
+      heading: `How many ${divisor}s in ${estimateDividend}?`,
+      text: `${position} As ${estimate}, set ${target}.`,
+    };
+  }
+  return {
+    heading: `Try ${trialDigit}`,
+    text: `${position} Guess from first digits: ${estimate}. Try ${target}.`,
+  };
 }
 
 export function explainSubtractProduct(

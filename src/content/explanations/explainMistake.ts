@@ -58,7 +58,7 @@ function explainCause({
     case 'shiftedQuotient':
       return 'Those look like the right digits on the **wrong rods**.';
     case 'leftoverRemainder':
-      return 'Something is still **left over** on the right. This one divides exactly, so those rods should end up empty.';
+      return 'Some beads are **left over** on the right, so a step may be missing.';
   }
 }
 

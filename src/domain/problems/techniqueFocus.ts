@@ -31,7 +31,7 @@ type BuildState = { total: number; sign: number; operandIndex: number };
 const DIGITS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];
 /** The chance that a column which allows the focus technique is made to use it. */
 const FOCUS_PROBABILITY = 0.5;
-/** At least one attempt in ten succeeds, so the odds of reaching this are below 10^-22. */
+/** The hardest focus succeeds in about 1 attempt of 10, so this limit has odds near 10^-23. */
 const MAX_ATTEMPT_COUNT = 500;
 
 /** Counts the non-zero digits that can still be added to a column at `digit`. */
@@ -88,12 +88,17 @@ function buildOperand(
     const isLeading = columnIndex === level - 1;
     const classifyDigit = (digit: number) =>
       classifyChange(startDigit, sign * digit);
+    // Later operands need the leading column. Reserving half as much on the
+    // other columns keeps those operands from all ending in zeros.
+    const reservedCount = isLeading
+      ? laterAdditionCount
+      : Math.floor(laterAdditionCount / 2);
     const leavesRoom = (digit: number) =>
-      countPossibleAdditions(startDigit + digit, technique) >=
-      laterAdditionCount;
+      sign < 0 ||
+      countPossibleAdditions(startDigit + digit, technique) >= reservedCount;
     const allowedDigits = DIGITS.filter(
       digit =>
-        (!isLeading || (digit > 0 && (sign < 0 || leavesRoom(digit)))) &&
+        (digit === 0 ? !isLeading : leavesRoom(digit)) &&
         total + operand + sign * digit * 10 ** columnIndex > 0 &&
         !isLaterTechnique(classifyDigit(digit), technique),
     );
