@@ -1,0 +1,113 @@
+import { useContext } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type Layout, useLayout } from '../hooks/useLayout';
+import { useTheme } from '../hooks/useTheme';
+import type { ColorRole } from '../theme/palettes';
+import {
+  BUTTON_HEIGHT,
+  MIN_TARGET_SIZE,
+  RADIUS,
+  SPACING,
+} from '../theme/tokens';
+import { ButtonRowContext } from './ButtonRow';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { background: 'primary', foreground: 'onPrimary', shadow: 'raised' },
+  secondary: { background: 'card', foreground: 'primaryText', shadow: 'card' },
+  tinted: { background: 'primaryTint', foreground: 'primaryText' },
+  danger: { background: 'errorText', foreground: 'card' },
+  disabled: { background: 'track', foreground: 'mutedText' },
+} as const;
+
+type VariantSpec = {
+  background: ColorRole;
+  foreground: ColorRole;
+  shadow?: 'card' | 'raised';
+};
+
+type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  variant?: Exclude<keyof typeof VARIANTS, 'disabled'>;
+  icon?: IconName;
+  /** Shows `icon` alone; `label` remains the accessible name. */
+  isIconOnly?: boolean;
+  isDisabled?: boolean;
+  /** Takes the remaining width of a `ButtonRow`. */
+  isWide?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function getButtonHeight({ isCompact, scale }: Layout): number {
+  return (isCompact ? MIN_TARGET_SIZE : BUTTON_HEIGHT) * scale;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isIconOnly = false,
+  isDisabled = false,
+  isWide = false,
+  style,
+}: ButtonProps) {
+  const { colors, shadows } = useTheme();
+  const layout = useLayout();
+  const { isDebouncing } = useContext(ButtonRowContext);
+  const height = getButtonHeight(layout);
+  const { background, foreground, shadow }: VariantSpec =
+    VARIANTS[isDisabled ? 'disabled' : variant];
+
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled || isDebouncing}
+      style={[
+        styles.button,
+        {
+          minHeight: height,
+          minWidth: height,
+          backgroundColor: colors[background],
+          boxShadow: shadow && shadows[shadow],
+        },
+        !isIconOnly &&
+          (layout.isCompact ? styles.compactPadding : styles.padding),
+        isWide && styles.wide,
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} color={colors[foreground]} />}
+      {!isIconOnly && (
+        <Text
+          preset="button"
+          color={foreground}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: RADIUS.pill,
+  },
+  padding: { paddingHorizontal: 20 },
+  compactPadding: { paddingHorizontal: SPACING.gap },
+  wide: { flexGrow: 1 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,30 @@
+import { Modal } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { CenteredScrollView } from './CenteredScrollView';
+import { Entrance } from './Entrance';
+import { MessageCard, type MessageCardProps } from './MessageCard';
+
+type DialogProps = MessageCardProps & {
+  /** Called for Android's Back. */
+  onDismiss: () => void;
+};
+
+/** Visible for as long as it is mounted. */
+export function Dialog({ onDismiss, ...cardProps }: DialogProps) {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      <CenteredScrollView backgroundColor={colors.scrim}>
+        <Entrance>
+          <MessageCard {...cardProps} />
+        </Entrance>
+      </CenteredScrollView>
+    </Modal>
+  );
+}

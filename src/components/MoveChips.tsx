@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { describeMove } from '../content/explanations/describeMove';
+import { type BeadMove, getMoveDirection } from '../domain/abacus/beadMove';
+import { countSimultaneousMoves } from '../domain/solver/simultaneousMoves';
+import { useLayout } from '../hooks/useLayout';
+import { Chip } from './Chip';
+
+type MoveChipsProps = {
+  moves: readonly BeadMove[];
+  /** The index of the move to make now; `moves.length` once all are made. */
+  moveIndex: number;
+  /** The column that the amounts count from. */
+  unitColumnIndex?: number;
+};
+
+/** The direction, amount and finger of the current move and of those near it. */
+export function MoveChips({
+  moves,
+  moveIndex,
+  unitColumnIndex,
+}: MoveChipsProps) {
+  const visibleCount = useLayout().isCompact ? 2 : 4;
+  const firstIndex = Math.max(
+    0,
+    Math.min(moveIndex, moves.length - visibleCount),
+  );
+  const endIndex = moveIndex + countSimultaneousMoves(moves, moveIndex);
+
+  return (
+    <View style={styles.row}>
+      {moves
+        .slice(firstIndex, firstIndex + visibleCount)
+        .map((move, offset) => {
+          const index = firstIndex + offset;
+          const { label, spokenLabel } = describeMove(move, unitColumnIndex);
+          return (
+            <Chip
+              key={index}
+              text={label}
+              label={spokenLabel}
+              icon={
+                index < moveIndex ? 'check' : `arrow-${getMoveDirection(move)}`
+              }
+              tone={
+                index >= moveIndex && index < endIndex ? 'primary' : 'tinted'
+              }
+            />
+          );
+        })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

@@ -1,0 +1,24 @@
+import { SPACING } from '../theme/tokens';
+import { useLayout } from './useLayout';
+
+const MAX_CONTENT_WIDTH = 1080;
+
+/** Returns the horizontal metrics of a scrolling screen's content. */
+export function useContentMetrics() {
+  const { width, scale, insets } = useLayout();
+  const contentWidth = Math.min(
+    width - 2 * SPACING.gutter * scale,
+    MAX_CONTENT_WIDTH,
+  );
+  const sideMargin = (width - contentWidth) / 2;
+  return {
+    contentWidth,
+    /** The margin inside the safe area. */
+    sideMargin,
+    /** The same margin, for a view that extends to the edges of the window. */
+    edgePadding: {
+      paddingLeft: insets.left + sideMargin,
+      paddingRight: insets.right + sideMargin,
+    },
+  };
+}
