@@ -1,0 +1,22 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { Grid } from '../../components/Grid';
+import { useColumnMetrics } from '../../components/ResponsiveColumns';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { TitleHeader } from '../../components/TitleHeader';
+import type { SessionResult } from '../../domain/sessions/result';
+import { ReviewCard } from './ReviewCard';
+
+export function ReviewScreen({
+  route,
+}: StaticScreenProps<{ result: SessionResult }>) {
+  const { hasTwoColumns } = useColumnMetrics();
+  return (
+    <ScrollScreen header={<TitleHeader title="Review" />}>
+      <Grid columnCount={hasTwoColumns ? 2 : 1}>
+        {route.params.result.records.map((record, recordIndex) => (
+          <ReviewCard key={recordIndex} record={record} />
+        ))}
+      </Grid>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,112 @@
+import { View } from 'react-native';
+import type { AbacusController } from '../../components/abacus/abacusController';
+import { AbacusLayout } from '../../components/abacus/AbacusLayout';
+import {
+  useAbacusInput,
+  useAbacusValue,
+} from '../../components/abacus/useAbacus';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { TextButton } from '../../components/TextButton';
+import {
+  getQuotientUnitColumn,
+  isAcceptedValue,
+} from '../../domain/problems/acceptedValues';
+import { AnswerFeedback } from './AnswerFeedback';
+import { ClearButton } from './ClearButton';
+import { CorrectChip } from './CorrectChip';
+import { MissButtons } from './MissButtons';
+import { ProblemCard } from './ProblemCard';
+import { SessionHeader } from './SessionHeader';
+import { useDiagnosis } from './useDiagnosis';
+import { useProblemAnnouncement } from './useProblemAnnouncement';
+import type { Session } from './useSession';
+import { useSessionAbacus } from './useSessionAbacus';
+
+type CheckButtonProps = { controller: AbacusController; onPress: () => void };
+
+function CheckButton({ controller, onPress }: CheckButtonProps) {
+  const isCleared = useAbacusValue(controller, value => value === 0);
+  return (
+    <Button label="Check" isWide isDisabled={isCleared} onPress={onPress} />
+  );
+}
+
+export function RelaxSession({ session }: { session: Session }) {
+  const { problem, problemIndex, status } = session;
+  const controller = useSessionAbacus(session);
+  const diagnosis = useDiagnosis(session);
+  const stateKey = `${problemIndex}-${status}`;
+  useProblemAnnouncement(session);
+
+  // Correcting the marked columns is a retry that keeps the other beads.
+  useAbacusInput(controller, ({ value }) => {
+    if (status === 'rejected' && value !== session.submittedValue) {
+      session.retryProblem();
+    }
+  });
+
+  function checkBeads() {
+    const value = controller.getValue();
+    session.checkAnswer(value, isAcceptedValue(problem, value));
+  }
+
+  function retryFromZero() {
+    controller.setValue(0);
+    session.retryProblem();
+  }
+
+  return (
+    <AbacusLayout
+      header={<SessionHeader session={session} />}
+      promptKey={stateKey}
+      abacus={{
+        controller,
+        errorColumns: diagnosis?.wrongColumnIndexes,
+        quotientColumnIndex: getQuotientUnitColumn(problem),
+      }}
+      controls={
+        <ButtonRow stateKey={stateKey}>
+          {diagnosis ? (
+            <MissButtons
+              onSkip={session.advanceProblem}
+              onRetry={retryFromZero}
+            />
+          ) : (
+            <>
+              <Button
+                label="Skip"
+                variant="secondary"
+                onPress={session.advanceProblem}
+              />
+              <ClearButton controller={controller} />
+              <CheckButton controller={controller} onPress={checkBeads} />
+            </>
+          )}
+        </ButtonRow>
+      }
+    >
+      {diagnosis ? (
+        <AnswerFeedback session={session} diagnosis={diagnosis} />
+      ) : (
+        <ProblemCard
+          problem={problem}
+          accessories={
+            <>
+              <View>
+                {session.wrongValues.length === 0 && (
+                  <CorrectChip records={session.records} />
+                )}
+              </View>
+              <TextButton
+                label="Show me"
+                icon="play-circle"
+                onPress={session.showSolution}
+              />
+            </>
+          }
+        />
+      )}
+    </AbacusLayout>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { Numeral } from '../../components/Numeral';
+import { formatNumber } from '../../domain/formatNumber';
+import type { Term } from '../../domain/problems/formatProblem';
+import type { ColorRole } from '../../theme/palettes';
+
+const CHARACTER_WIDTH_EM = 0.6;
+
+type TermRowProps = {
+  term: Term;
+  /** All terms of the problem; the widest sets the width of every row. */
+  terms: Term[];
+  size: number;
+  color?: ColorRole;
+};
+
+/** One row of a stacked problem: the sign at the left, the digits aligned right. */
+export function TermRow({ term, terms, size, color }: TermRowProps) {
+  const widestText = formatNumber(
+    Math.max(...terms.map(({ magnitude }) => magnitude)),
+  );
+  const minWidth = (widestText.length + 1.6) * CHARACTER_WIDTH_EM * size;
+  return (
+    <View style={[styles.row, { minWidth }]}>
+      <Numeral size={size} color={color}>
+        {term.symbol}
+      </Numeral>
+      <Numeral size={size} color={color}>
+        {formatNumber(term.magnitude)}
+      </Numeral>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../../components/Screen';
+import { useLayout } from '../../../hooks/useLayout';
+import { SPACING } from '../../../theme/tokens';
+import { CorrectChip } from '../CorrectChip';
+import { PausedMessage } from '../PausedMessage';
+import { SessionHeader } from '../SessionHeader';
+import type { Session } from '../useSession';
+import { FlashSequence } from './FlashSequence';
+
+type FlashStageProps = { session: Session; onFinish: () => void };
+
+/** The dark screen. An interruption unmounts the sequence, so it starts again. */
+export function FlashStage({ session, onFinish }: FlashStageProps) {
+  const { spacing } = useLayout();
+  return (
+    <Screen variant="stage">
+      <View style={[styles.header, { paddingTop: spacing }]}>
+        <SessionHeader session={session} isOnStage />
+        <View style={[styles.chip, { top: spacing }]}>
+          {session.wrongValues.length === 0 && (
+            <CorrectChip records={session.records} />
+          )}
+        </View>
+      </View>
+      {session.isInterrupted ? (
+        <View style={styles.paused}>
+          <PausedMessage message="The numbers will start again." isOnStage />
+        </View>
+      ) : (
+        <FlashSequence
+          problem={session.problem}
+          displayTimeMs={session.plan.setup.displayTimeMs}
+          onFinish={onFinish}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.gutter },
+  chip: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  paused: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,80 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { Button } from '../../components/Button';
+import { MistakesCard } from '../../components/MistakesCard';
+import { ResponsiveColumns } from '../../components/ResponsiveColumns';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { TitleHeader } from '../../components/TitleHeader';
+import { MODE_NAMES } from '../../content/sessionText';
+import type { SessionMode } from '../../domain/sessions/setup';
+import { resolveSetup } from '../../domain/sessions/setupRules';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { saveSetup, selectSetup } from '../../store/setupSlice';
+import { BestCard } from './BestCard';
+import type { SetupFormProps } from './ChoiceCard';
+import { LengthChoices, ProblemChoices } from './MainChoices';
+import { MoreOptions } from './MoreOptions';
+import { SampleCard } from './SampleCard';
+import { VariantCard } from './VariantCard';
+
+/** The setup form of Relax, Challenge and Anzan. */
+export function SetupScreen({
+  route,
+}: StaticScreenProps<{ mode: SessionMode }>) {
+  const { mode } = route.params;
+  const navigation = useStackNavigation();
+  const dispatch = useAppDispatch();
+  const storedSetup = useAppSelector(state => selectSetup(state, mode));
+  const setup = useMemo(
+    () => resolveSetup(mode, storedSetup),
+    [mode, storedSetup],
+  );
+  const form: SetupFormProps = {
+    mode,
+    setup,
+    onChange: changes =>
+      dispatch(saveSetup({ mode, setup: { ...storedSetup, ...changes } })),
+  };
+
+  function startSession() {
+    navigation.navigate('Session', {
+      plan: { mode, setup, origin: { kind: 'setup' } },
+    });
+  }
+
+  return (
+    <ScrollScreen
+      header={<TitleHeader title={MODE_NAMES[mode]} />}
+      footer={<Button label="Start" onPress={startSession} />}
+    >
+      <ResponsiveColumns
+        first={
+          <>
+            <SampleCard mode={mode} setup={setup} />
+            {mode === 'anzan' && (
+              <VariantCard
+                {...form}
+                title="Variant"
+                variants={['flash', 'hiddenBeads']}
+                advice="New to anzan? Begin with **Read the beads**, under More options."
+              />
+            )}
+            <ProblemChoices {...form} />
+          </>
+        }
+        second={
+          <>
+            <LengthChoices {...form} />
+            {mode === 'challenge' ? (
+              <BestCard setup={setup} />
+            ) : (
+              <MoreOptions {...form} />
+            )}
+            {mode === 'relax' && <MistakesCard />}
+          </>
+        }
+      />
+    </ScrollScreen>
+  );
+}
