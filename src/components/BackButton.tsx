@@ -1,5 +1,6 @@
-import { useStackNavigation } from '../hooks/useStackNavigation';
+import { useGoBack } from '../hooks/useGoBack';
 import { IconButton } from './IconButton';
+import { PressDebounce } from './PressDebounce';
 
 type BackButtonProps = {
   /** 'close' is for leaving a task, such as a session or a lesson. */
@@ -8,21 +9,15 @@ type BackButtonProps = {
 };
 
 export function BackButton({ kind = 'back', isOnStage }: BackButtonProps) {
-  const navigation = useStackNavigation();
-
-  function leaveScreen() {
-    // The second half of a double tap arrives while the screen is animating out.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
+  const goBack = useGoBack();
   return (
-    <IconButton
-      icon={kind === 'back' ? 'arrow-left' : 'close'}
-      label={kind === 'back' ? 'Back' : 'Close'}
-      isOnStage={isOnStage}
-      onPress={leaveScreen}
-    />
+    <PressDebounce>
+      <IconButton
+        icon={kind === 'back' ? 'arrow-left' : 'close'}
+        label={kind === 'back' ? 'Back' : 'Close'}
+        isOnStage={isOnStage}
+        onPress={goBack}
+      />
+    </PressDebounce>
   );
 }

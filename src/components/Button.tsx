@@ -1,4 +1,3 @@
-import { useContext } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { type Layout, useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
@@ -9,7 +8,6 @@ import {
   RADIUS,
   SPACING,
 } from '../theme/tokens';
-import { ButtonRowContext } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -57,7 +55,6 @@ export function Button({
 }: ButtonProps) {
   const { colors, shadows } = useTheme();
   const layout = useLayout();
-  const { isDebouncing } = useContext(ButtonRowContext);
   const height = getButtonHeight(layout);
   const { background, foreground, shadow }: VariantSpec =
     VARIANTS[isDisabled ? 'disabled' : variant];
@@ -66,7 +63,7 @@ export function Button({
     <Touchable
       label={label}
       onPress={onPress}
-      disabled={isDisabled || isDebouncing}
+      disabled={isDisabled}
       style={[
         styles.button,
         {

@@ -3,6 +3,7 @@ import { useTheme } from '../hooks/useTheme';
 import { CenteredScrollView } from './CenteredScrollView';
 import { Entrance } from './Entrance';
 import { MessageCard, type MessageCardProps } from './MessageCard';
+import { PressDebounce } from './PressDebounce';
 
 type DialogProps = MessageCardProps & {
   /** Called for Android's Back. */
@@ -22,7 +23,9 @@ export function Dialog({ onDismiss, ...cardProps }: DialogProps) {
     >
       <CenteredScrollView backgroundColor={colors.scrim}>
         <Entrance>
-          <MessageCard {...cardProps} />
+          <PressDebounce isDebouncedOnMount>
+            <MessageCard {...cardProps} />
+          </PressDebounce>
         </Entrance>
       </CenteredScrollView>
     </Modal>

@@ -11,6 +11,14 @@ const MISTAKES_PLAN: SessionPlan = {
   origin: { kind: 'mistakes' },
 };
 
+function describeMistakes(mistakeCount: number): string {
+  const { problemCount } = MISTAKES_PLAN.setup;
+  const caption = `${formatCount(mistakeCount, 'problem')} to try again`;
+  return mistakeCount > problemCount
+    ? `${caption}, ${problemCount} at a time`
+    : caption;
+}
+
 /** Starts a session of the newest missed problems. Renders nothing if there are none. */
 export function MistakesCard() {
   const navigation = useStackNavigation();
@@ -21,7 +29,7 @@ export function MistakesCard() {
         icon="restore"
         accent="pink"
         title="Practise my mistakes"
-        caption={`${formatCount(mistakeCount, 'problem')} to try again`}
+        caption={describeMistakes(mistakeCount)}
         onPress={() => navigation.navigate('Session', { plan: MISTAKES_PLAN })}
       />
     )

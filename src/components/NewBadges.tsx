@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { BADGES } from '../content/badges';
+import { listBadges } from '../content/badges';
 import { useTheme } from '../hooks/useTheme';
 import { SPACING } from '../theme/tokens';
 import { Card } from './Card';
@@ -15,7 +15,7 @@ export function NewBadges({ badgeIds }: { badgeIds: readonly string[] }) {
     borderColor: colors.timerTint,
   };
 
-  return BADGES.filter(badge => badgeIds.includes(badge.id)).map(badge => (
+  return listBadges(badgeIds).map(badge => (
     <Entrance key={badge.id}>
       <Card accessible style={[styles.card, cardStyle]}>
         <Medal icon={badge.icon} accent={badge.accent} size={56} />

@@ -1,5 +1,6 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { announceMessage } from '../hooks/useAnnouncement';
 import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -15,7 +16,7 @@ type Tone = keyof typeof TONES;
 
 export function showToast(tone: Tone, message: string): void {
   Toast.show({ type: tone, text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 function ToastView({ tone, message }: { tone: Tone; message?: string }) {

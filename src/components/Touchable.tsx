@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -5,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { PRESSED_STYLE } from '../theme/tokens';
+import { IsDebouncingContext } from './PressDebounce';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & {
   /** The accessible name. */
@@ -16,13 +18,16 @@ export type TouchableProps = Omit<PressableProps, 'style'> & {
 export function Touchable({
   label,
   role = 'button',
+  disabled,
   style,
   ...pressableProps
 }: TouchableProps) {
+  const isDebouncing = useContext(IsDebouncingContext);
   return (
     <Pressable
       role={role}
       aria-label={label}
+      disabled={disabled || isDebouncing}
       style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
       {...pressableProps}
     />

@@ -110,3 +110,8 @@ export const BADGES: readonly Badge[] = [
     condition: { kind: 'operationsSolved', threshold: 4 },
   },
 ];
+
+/** Returns the badges with `badgeIds`, in display order. */
+export function listBadges(badgeIds: readonly string[]): Badge[] {
+  return BADGES.filter(badge => badgeIds.includes(badge.id));
+}

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
-import { DEBOUNCE_MS } from '../../src/components/ButtonRow';
+import { DEBOUNCE_MS } from '../../src/components/PressDebounce';
 import { createAppStore } from '../../src/store/createAppStore';
 import { updateSettings } from '../../src/store/settingsSlice';
 import { createFakeAppActivity } from '../fakes/fakeAppActivity';

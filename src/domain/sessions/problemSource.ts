@@ -4,7 +4,7 @@ import { isSameProblem } from '../problems/isSameProblem';
 import { OPERATIONS, type Problem } from '../problems/types';
 import { pickItem, type RandomSource } from '../random';
 import type { SessionMode, SessionSetup } from './setup';
-import { isReadingDrill } from './setupRules';
+import { getTimeLimitMs, isReadingDrill } from './setupRules';
 
 /** In a Challenge, the value must equal the answer for this long. */
 export const AUTO_CHECK_DELAY_MS = 300;
@@ -15,7 +15,7 @@ export function getProblemCount(
   setup: SessionSetup,
 ): number {
   return mode === 'challenge'
-    ? (setup.durationSec * 1000) / AUTO_CHECK_DELAY_MS + 1
+    ? getTimeLimitMs(mode, setup) / AUTO_CHECK_DELAY_MS + 1
     : setup.problemCount;
 }
 

@@ -95,6 +95,17 @@ export function reduceSession(
   }
 }
 
+/** Returns the previous record if it is correct and no attempt has followed it. */
+export function getJustSolvedRecord({
+  records,
+  wrongValues,
+}: SessionState): ProblemRecord | null {
+  const record = records[records.length - 1];
+  return record?.outcome === 'correct' && wrongValues.length === 0
+    ? record
+    : null;
+}
+
 /** Tests whether leaving now would discard an answer or a skip. */
 export function hasUnsavedAnswer(state: SessionState): boolean {
   return (

@@ -24,6 +24,11 @@ export function isFlashed(mode: SessionMode, setup: SessionSetup): boolean {
   );
 }
 
+/** Returns Infinity for a mode that has no countdown. */
+export function getTimeLimitMs(mode: SessionMode, setup: SessionSetup): number {
+  return mode === 'challenge' ? setup.durationSec * 1000 : Infinity;
+}
+
 export function hasOperandCountChoice(
   mode: SessionMode,
   setup: SessionSetup,

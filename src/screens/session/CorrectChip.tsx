@@ -3,13 +3,17 @@ import { Chip } from '../../components/Chip';
 import { Entrance } from '../../components/Entrance';
 import { formatNumber } from '../../domain/formatNumber';
 import type { ProblemRecord } from '../../domain/sessions/result';
+import { getJustSolvedRecord } from '../../domain/sessions/sessionReducer';
+import type { Session } from './useSession';
 
 const VISIBLE_DURATION_MS = 1800;
 
 /** Confirms the previous problem's answer briefly, without delaying the next. */
-export function CorrectChip({ records }: { records: ProblemRecord[] }) {
-  const record = records[records.length - 1];
-  const [expiredRecord, setExpiredRecord] = useState<ProblemRecord>();
+export function CorrectChip({ session }: { session: Session }) {
+  const record = getJustSolvedRecord(session);
+  const [expiredRecord, setExpiredRecord] = useState<ProblemRecord | null>(
+    null,
+  );
 
   useEffect(() => {
     const timeout = setTimeout(
@@ -19,11 +23,11 @@ export function CorrectChip({ records }: { records: ProblemRecord[] }) {
     return () => clearTimeout(timeout);
   }, [record]);
 
-  if (record?.outcome !== 'correct' || record === expiredRecord) {
+  if (!record || record === expiredRecord) {
     return null;
   }
   return (
-    <Entrance key={records.length}>
+    <Entrance>
       <Chip
         tone="success"
         icon="check-bold"

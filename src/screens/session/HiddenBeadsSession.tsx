@@ -84,7 +84,11 @@ export function HiddenBeadsSession({ session }: { session: Session }) {
           ),
         quotientColumnIndex: getQuotientUnitColumn(problem),
       }}
-      controls={<ButtonRow stateKey={stateKey}>{renderButtons()}</ButtonRow>}
+      controls={
+        <ButtonRow stateKey={stateKey} isDebouncedOnMount>
+          {renderButtons()}
+        </ButtonRow>
+      }
     >
       {diagnosis ? (
         <AnswerFeedback session={session} diagnosis={diagnosis} />

@@ -66,7 +66,7 @@ export function RelaxSession({ session }: { session: Session }) {
         quotientColumnIndex: getQuotientUnitColumn(problem),
       }}
       controls={
-        <ButtonRow stateKey={stateKey}>
+        <ButtonRow stateKey={stateKey} isDebouncedOnMount>
           {diagnosis ? (
             <MissButtons
               onSkip={session.advanceProblem}
@@ -94,9 +94,7 @@ export function RelaxSession({ session }: { session: Session }) {
           accessories={
             <>
               <View>
-                {session.wrongValues.length === 0 && (
-                  <CorrectChip records={session.records} />
-                )}
+                <CorrectChip session={session} />
               </View>
               <TextButton
                 label="Show me"

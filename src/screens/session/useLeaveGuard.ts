@@ -17,7 +17,10 @@ export function useLeaveGuard(isEnabled: boolean): LeaveRequest | null {
     action && {
       confirm() {
         setAction(null);
-        navigation.dispatch(action);
+        // A repeated action would also close the screen below.
+        if (navigation.isFocused()) {
+          navigation.dispatch(action);
+        }
       },
       cancel: () => setAction(null),
     }

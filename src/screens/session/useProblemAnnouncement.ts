@@ -1,15 +1,27 @@
+import { useEffect, useRef } from 'react';
 import { formatProblem } from '../../domain/problems/formatProblem';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { getJustSolvedRecord } from '../../domain/sessions/sessionReducer';
+import { announceMessage } from '../../hooks/useAnnouncement';
 import type { Session } from './useSession';
 
-/** Announces each problem as it appears, after the result of the previous one. */
+/**
+ * Announces the problem each time that it appears. The first announcement also
+ * confirms the previous answer, since a second one would cut off the first.
+ */
 export function useProblemAnnouncement(session: Session): void {
-  const { records, problem, isRunning, status } = session;
-  const wasCorrect = records[records.length - 1]?.outcome === 'correct';
-  const prefix = wasCorrect ? 'Correct. Next: ' : '';
-  useAnnouncement(
-    isRunning && status === 'answering'
-      ? `${prefix}${formatProblem(problem)}`
-      : null,
-  );
+  const { problem, problemIndex, isRunning, status, plan } = session;
+  const announcedIndex = useRef<number | null>(null);
+  const isAsking = isRunning && status === 'answering';
+  // Reveal has already announced its verdict.
+  const hasConfirmation =
+    plan.mode !== 'anzan' && getJustSolvedRecord(session) !== null;
+
+  useEffect(() => {
+    if (isAsking) {
+      const isFirst = announcedIndex.current !== problemIndex;
+      announcedIndex.current = problemIndex;
+      const prefix = isFirst && hasConfirmation ? 'Correct. Next: ' : '';
+      announceMessage(`${prefix}${formatProblem(problem)}`);
+    }
+  }, [isAsking, problem, problemIndex, hasConfirmation]);
 }

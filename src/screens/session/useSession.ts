@@ -1,5 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useReducer, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useReducer,
+  useState,
+} from 'react';
 import uuid from 'react-native-uuid';
 import { formatLocalDate } from '../../domain/progress/localDate';
 import { createRandom } from '../../domain/random';
@@ -11,6 +17,7 @@ import {
   type SessionEvent,
 } from '../../domain/sessions/sessionReducer';
 import type { SessionPlan } from '../../domain/sessions/setup';
+import { getTimeLimitMs } from '../../domain/sessions/setupRules';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useServices } from '../../hooks/useServices';
@@ -50,7 +57,12 @@ export function useSession(plan: SessionPlan) {
   const isFocused = useIsFocused();
   const isInterrupted = !isAppActive || !isFocused || leaveRequest !== null;
   const isRunning = hasStarted && !isPaused && !isInterrupted && !isFinished;
-  const getElapsedMs = useStopwatch(isRunning);
+  const getElapsedMs = useStopwatch(isRunning && state.status !== 'accepted');
+  const timeLimitMs = getTimeLimitMs(plan.mode, plan.setup);
+  const getRemainingMs = useCallback(
+    () => Math.max(0, timeLimitMs - getElapsedMs()),
+    [timeLimitMs, getElapsedMs],
+  );
 
   const openSummary = useEffectEvent(() => {
     const finishDate = clock.getDate();
@@ -76,7 +88,8 @@ export function useSession(plan: SessionPlan) {
   }
 
   function advanceProblem() {
-    dispatchEvent({ type: 'advance', elapsedMs: getElapsedMs() });
+    const elapsedMs = Math.min(getElapsedMs(), timeLimitMs);
+    dispatchEvent({ type: 'advance', elapsedMs });
   }
 
   function submitAnswer(value: number, isCorrect: boolean) {
@@ -95,7 +108,7 @@ export function useSession(plan: SessionPlan) {
     startClock: () => setHasStarted(true),
     isPaused,
     setIsPaused,
-    getElapsedMs,
+    getRemainingMs,
     submitAnswer,
     /** Records an accepted answer as correct, and any other problem as skipped. */
     advanceProblem,

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { LinkCard } from '../../components/LinkCard';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -13,6 +14,7 @@ import {
   isFlashed,
   isReadingDrill,
 } from '../../domain/sessions/setupRules';
+import { SPACING } from '../../theme/tokens';
 import type { SetupFormProps } from './ChoiceCard';
 import { listDisplayTimeSegments } from './choices';
 import { OperandCountCard } from './OperandCountCard';
@@ -51,15 +53,34 @@ function ExpertSpeedsCard({ setup, onChange }: SetupFormProps) {
   );
 }
 
+type MoreOptionsProps = SetupFormProps & {
+  /** Called with the section, once it is laid out after the user expands it. */
+  onExpand: (section: View) => void;
+};
+
 /** The drills of Relax and Anzan. It starts expanded if one of them is in effect. */
-export function MoreOptions(props: SetupFormProps) {
+export function MoreOptions({ onExpand, ...props }: MoreOptionsProps) {
   const { mode, setup } = props;
   const [isExpanded, setIsExpanded] = useState(() => isAnyOptionChosen(props));
+  const sectionRef = useRef<View>(null);
+  const isExpanding = useRef(false);
   const isAnzan = mode === 'anzan';
   const isSum = hasOperandCountChoice(mode, setup);
 
+  function toggleSection() {
+    isExpanding.current = !isExpanded;
+    setIsExpanded(!isExpanded);
+  }
+
+  function handleLayout() {
+    if (isExpanding.current && sectionRef.current) {
+      isExpanding.current = false;
+      onExpand(sectionRef.current);
+    }
+  }
+
   return (
-    <>
+    <View ref={sectionRef} onLayout={handleLayout} style={styles.section}>
       <LinkCard
         icon="tune-variant"
         accent="indigo"
@@ -71,7 +92,7 @@ export function MoreOptions(props: SetupFormProps) {
         }
         trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         isExpanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={toggleSection}
       />
       {isExpanded && (
         <>
@@ -95,6 +116,10 @@ export function MoreOptions(props: SetupFormProps) {
           {isFlashed(mode, setup) && <ExpertSpeedsCard {...props} />}
         </>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.gap },
+});

@@ -1,5 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { MistakesCard } from '../../components/MistakesCard';
 import { ResponsiveColumns } from '../../components/ResponsiveColumns';
@@ -25,6 +27,9 @@ export function SetupScreen({
   const { mode } = route.params;
   const navigation = useStackNavigation();
   const dispatch = useAppDispatch();
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const isMotionReduced = useReducedMotion();
   const storedSetup = useAppSelector(state => selectSetup(state, mode));
   const setup = useMemo(
     () => resolveSetup(mode, storedSetup),
@@ -37,6 +42,14 @@ export function SetupScreen({
       dispatch(saveSetup({ mode, setup: { ...storedSetup, ...changes } })),
   };
 
+  function scrollToSection(section: View) {
+    if (contentRef.current) {
+      section.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({ y, animated: !isMotionReduced }),
+      );
+    }
+  }
+
   function startSession() {
     navigation.navigate('Session', {
       plan: { mode, setup, origin: { kind: 'setup' } },
@@ -45,36 +58,40 @@ export function SetupScreen({
 
   return (
     <ScrollScreen
+      scrollRef={scrollRef}
       header={<TitleHeader title={MODE_NAMES[mode]} />}
       footer={<Button label="Start" onPress={startSession} />}
     >
-      <ResponsiveColumns
-        first={
-          <>
-            <SampleCard mode={mode} setup={setup} />
-            {mode === 'anzan' && (
-              <VariantCard
-                {...form}
-                title="Variant"
-                variants={['flash', 'hiddenBeads']}
-                advice="New to anzan? Begin with **Read the beads**, under More options."
-              />
-            )}
-            <ProblemChoices {...form} />
-          </>
-        }
-        second={
-          <>
-            <LengthChoices {...form} />
-            {mode === 'challenge' ? (
-              <BestCard setup={setup} />
-            ) : (
-              <MoreOptions {...form} />
-            )}
-            {mode === 'relax' && <MistakesCard />}
-          </>
-        }
-      />
+      <View ref={contentRef} collapsable={false}>
+        {' '}
+        <ResponsiveColumns
+          first={
+            <>
+              <SampleCard mode={mode} setup={setup} />
+              {mode === 'anzan' && (
+                <VariantCard
+                  {...form}
+                  title="Variant"
+                  variants={['flash', 'hiddenBeads']}
+                  advice="New to anzan? Begin with **Read the beads**, under More options."
+                />
+              )}
+              <ProblemChoices {...form} />
+            </>
+          }
+          second={
+            <>
+              <LengthChoices {...form} />
+              {mode === 'challenge' ? (
+                <BestCard setup={setup} />
+              ) : (
+                <MoreOptions {...form} onExpand={scrollToSection} />
+              )}
+              {mode === 'relax' && <MistakesCard />}
+            </>
+          }
+        />
+      </View>
     </ScrollScreen>
   );
 }

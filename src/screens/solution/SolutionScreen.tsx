@@ -15,7 +15,7 @@ import {
 } from '../../content/explanations/explainStep';
 import { getQuotientUnitColumn } from '../../domain/problems/acceptedValues';
 import type { Problem } from '../../domain/problems/types';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { useGoBack } from '../../hooks/useGoBack';
 import { getStepProblem } from './getStepProblem';
 import { useStepViewer } from './useStepViewer';
 
@@ -24,7 +24,7 @@ export function SolutionScreen({
   route,
 }: StaticScreenProps<{ problem: Problem }>) {
   const { problem } = route.params;
-  const navigation = useStackNavigation();
+  const goBack = useGoBack();
   const viewer = useStepViewer(problem);
   const { step, pageIndex, isPlaying } = viewer;
   const promptWidth = usePromptWidth();
@@ -55,7 +55,7 @@ export function SolutionScreen({
         quotientColumnIndex: getQuotientUnitColumn(problem),
       }}
       controls={
-        <ButtonRow stateKey={step ? 'step' : 'result'}>
+        <ButtonRow stateKey={step ? 'step' : 'result'} isDebouncedOnMount>
           <Button
             label="Previous"
             icon="skip-previous"
@@ -74,7 +74,7 @@ export function SolutionScreen({
           <Button
             label={step ? 'Next' : 'Done'}
             isWide
-            onPress={step ? viewer.openNextPage : () => navigation.goBack()}
+            onPress={step ? viewer.openNextPage : goBack}
           />
         </ButtonRow>
       }

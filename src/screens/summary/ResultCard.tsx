@@ -5,6 +5,7 @@ import { Medal } from '../../components/Medal';
 import { Numeral } from '../../components/Numeral';
 import { useColumnMetrics } from '../../components/ResponsiveColumns';
 import { Text } from '../../components/Text';
+import { listBadges } from '../../content/badges';
 import {
   describeChoices,
   formatAccuracy,
@@ -62,7 +63,10 @@ export function ResultCard({ result, awards, headline }: ResultCardProps) {
   const medalSize = isCompact ? 64 : 88;
   const medalOverlap = (medalSize * scale) / 2 + MEDAL_BORDER_WIDTH;
   const medalStyle = { top: -medalOverlap, backgroundColor: colors.card };
-  useAnnouncement(`${headline.title} ${scoreLabel}`);
+  const badgeTexts = listBadges(awards.newBadgeIds).map(
+    badge => `New badge: ${badge.title}`,
+  );
+  useAnnouncement([headline.title, scoreLabel, ...badgeTexts].join('\n'));
 
   return (
     <Card

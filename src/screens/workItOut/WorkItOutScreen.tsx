@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { HeaderRow } from '../../components/HeaderRow';
 import { Keypad } from '../../components/Keypad';
 import { KeypadLayout } from '../../components/KeypadLayout';
@@ -58,12 +59,15 @@ export function WorkItOutScreen() {
       }
       keypad={<Keypad hasOperators onKeyPress={enterKey} />}
       controls={
-        <Button
-          label="Show me"
-          icon="play"
-          isDisabled={text === ''}
-          onPress={showSolution}
-        />
+        <ButtonRow>
+          <Button
+            label="Show me"
+            icon="play"
+            isWide
+            isDisabled={text === ''}
+            onPress={showSolution}
+          />
+        </ButtonRow>
       }
     >
       {errorMessage && (

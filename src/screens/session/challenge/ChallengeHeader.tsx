@@ -21,6 +21,7 @@ function formatClock(totalSec: number): string {
 
 type ChallengeHeaderProps = {
   session: Session;
+  onExpire: () => void;
   /** Elements, so that a tick does not re-render them. */
   closeButton: ReactNode;
   pauseButton: ReactNode;
@@ -29,12 +30,13 @@ type ChallengeHeaderProps = {
 /** The timer pill and bar. It is the only component that a tick re-renders. */
 export function ChallengeHeader({
   session,
+  onExpire,
   closeButton,
   pauseButton,
 }: ChallengeHeaderProps) {
   const { colors, accents } = useTheme();
   const { isCompact, scale } = useLayout();
-  const remainingSec = useRemainingSeconds(session);
+  const remainingSec = useRemainingSeconds(session, onExpire);
   const isEnding = remainingSec <= WARNING_SEC;
   const color = isEnding ? 'errorText' : 'timerText';
   const backgroundColor = isEnding ? accents.red.tint : colors.timerTint;

@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { getQuotientUnitColumn } from '../../../domain/problems/acceptedValues';
 import { countOutcomes } from '../../../domain/sessions/result';
 import { COUNTDOWN_CUES } from '../../../domain/sessions/timeline';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectBest } from '../../../store/bestSlice';
 import { useAppStore } from '../../../store/hooks';
 import { ClearButton } from '../ClearButton';
@@ -25,6 +26,7 @@ import { useAutoCheck } from './useAutoCheck';
 
 function Countdown({ onFinish }: { onFinish: () => void }) {
   const cue = useTimeline(COUNTDOWN_CUES, onFinish);
+  useAnnouncement('Get ready');
   return cue?.kind === 'countdown' && <CountdownBeat beat={cue.beat} />;
 }
 
@@ -36,8 +38,20 @@ export function ChallengeSession({ session }: { session: Session }) {
     selectBest(appStore.getState(), session.plan.setup),
   );
   const { correctCount } = countOutcomes(session);
-  useAutoCheck(session, controller);
+  const runPendingCheck = useAutoCheck(session, controller);
   useProblemAnnouncement(session);
+
+  function expireSession() {
+    runPendingCheck();
+    session.expireSession();
+  }
+
+  function skipProblem() {
+    // After a stall, a press can be handled between the expiry and its timeout.
+    if (session.getRemainingMs() > 0) {
+      session.advanceProblem();
+    }
+  }
 
   const accessories = (
     <>
@@ -79,6 +93,7 @@ export function ChallengeSession({ session }: { session: Session }) {
       header={
         <ChallengeHeader
           session={session}
+          onExpire={expireSession}
           closeButton={<BackButton kind="close" />}
           pauseButton={
             <IconButton
@@ -112,7 +127,7 @@ export function ChallengeSession({ session }: { session: Session }) {
                 variant="secondary"
                 isWide
                 isDisabled={!isRunning}
-                onPress={session.advanceProblem}
+                onPress={skipProblem}
               />
             </>
           )}

@@ -1,12 +1,15 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Session } from '../useSession';
 
-/** Returns the whole seconds left, read from the clock, and ends the session at 0. */
-export function useRemainingSeconds(session: Session): number {
-  const { isRunning, getElapsedMs } = session;
+/** Returns the whole seconds left, read from the clock, and calls `onExpire` at 0. */
+export function useRemainingSeconds(
+  session: Session,
+  onExpire: () => void,
+): number {
+  const { isRunning, getRemainingMs } = session;
   const { durationSec } = session.plan.setup;
   const [remainingSec, setRemainingSec] = useState<number>(durationSec);
-  const expireSession = useEffectEvent(session.expireSession);
+  const expireSession = useEffectEvent(onExpire);
 
   useEffect(() => {
     if (!isRunning) {
@@ -14,7 +17,7 @@ export function useRemainingSeconds(session: Session): number {
     }
     let timeout: ReturnType<typeof setTimeout>;
     function readClock() {
-      const remainingMs = Math.max(0, durationSec * 1000 - getElapsedMs());
+      const remainingMs = getRemainingMs();
       setRemainingSec(Math.ceil(remainingMs / 1000));
       if (remainingMs === 0) {
         expireSession();
@@ -24,7 +27,7 @@ export function useRemainingSeconds(session: Session): number {
     }
     readClock();
     return () => clearTimeout(timeout);
-  }, [isRunning, durationSec, getElapsedMs]);
+  }, [isRunning, getRemainingMs]);
 
   return remainingSec;
 }

@@ -29,7 +29,10 @@ export function FlashAnswer({ session }: { session: Session }) {
   const [input, enterKey] = useReducer(reduceTypedInput, EMPTY_TYPED_INPUT);
   const [value] = input.operands;
   const question = getQuestion(problem);
+  const limitMessage =
+    input.exceededLimit && INPUT_LIMIT_MESSAGES[input.exceededLimit];
   useAnnouncement(question);
+  useAnnouncement(limitMessage);
 
   function checkTypedValue() {
     if (value !== undefined) {
@@ -59,7 +62,7 @@ export function FlashAnswer({ session }: { session: Session }) {
     >
       <TypedDisplay label={question} text={formatTypedInput(input)} />
       <Text preset="caption" color="errorText" isCentered>
-        {input.exceededLimit ? INPUT_LIMIT_MESSAGES[input.exceededLimit] : ' '}
+        {limitMessage ?? ' '}
       </Text>
     </KeypadLayout>
   );

@@ -9,11 +9,12 @@ export function FlashSession({ session }: { session: Session }) {
   const attemptKey = `${session.problemIndex}-${session.wrongValues.length}`;
   const [flashedKey, setFlashedKey] = useState<string | null>(null);
 
-  if (session.status === 'rejected') {
-    return <FlashMiss session={session} />;
-  }
-  if (flashedKey === attemptKey || session.status === 'finished') {
+  if (flashedKey === attemptKey) {
     return <FlashAnswer session={session} />;
+  }
+  // A session that is finished from a miss keeps showing it until the Summary.
+  if (session.status !== 'answering') {
+    return <FlashMiss session={session} />;
   }
   return (
     <FlashStage session={session} onFinish={() => setFlashedKey(attemptKey)} />

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../../components/Screen';
+import { getJustSolvedRecord } from '../../../domain/sessions/sessionReducer';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useLayout } from '../../../hooks/useLayout';
 import { SPACING } from '../../../theme/tokens';
 import { CorrectChip } from '../CorrectChip';
@@ -13,14 +15,15 @@ type FlashStageProps = { session: Session; onFinish: () => void };
 /** The dark screen. An interruption unmounts the sequence, so it starts again. */
 export function FlashStage({ session, onFinish }: FlashStageProps) {
   const { spacing } = useLayout();
+  useAnnouncement(
+    getJustSolvedRecord(session) ? 'Correct. Get ready' : 'Get ready',
+  );
   return (
     <Screen variant="stage">
       <View style={[styles.header, { paddingTop: spacing }]}>
         <SessionHeader session={session} isOnStage />
         <View style={[styles.chip, { top: spacing }]}>
-          {session.wrongValues.length === 0 && (
-            <CorrectChip records={session.records} />
-          )}
+          <CorrectChip session={session} />
         </View>
       </View>
       {session.isInterrupted ? (
