@@ -63,7 +63,6 @@ export function SetupScreen({
       footer={<Button label="Start" onPress={startSession} />}
     >
       <View ref={contentRef} collapsable={false}>
-        {' '}
         <ResponsiveColumns
           first={
             <>
