@@ -10,10 +10,11 @@ import Animated, {
 import Svg, { Path } from 'react-native-svg';
 import { createRandom } from '../domain/random';
 import { CANDY_COLORS } from '../theme/palettes';
-import { BEAD_BOX_SIZE, BEAD_OUTLINE } from './abacus/BeadShape';
+import { BEAD_POLYGONS, createBeadPath } from './abacus/beadPaths';
 
 const PIECE_COUNT = 24;
-const PIECE_SIZE = 14;
+const PIECE_BOX = { left: 0, top: 0, width: 16, height: 11 };
+const PIECE_PATH = createBeadPath(BEAD_POLYGONS.outline, [PIECE_BOX]);
 const FALL_DURATION_MS = 1400;
 
 const getRandom = createRandom(PIECE_COUNT);
@@ -45,13 +46,8 @@ function Piece({
   }));
   return (
     <Animated.View style={[styles.piece, { left }, animatedStyle]}>
-      <Svg
-        width={PIECE_SIZE}
-        height={PIECE_SIZE * 0.75}
-        viewBox={`0 0 ${BEAD_BOX_SIZE} ${BEAD_BOX_SIZE}`}
-        preserveAspectRatio="none"
-      >
-        <Path d={BEAD_OUTLINE} fill={color} />
+      <Svg width={PIECE_BOX.width} height={PIECE_BOX.height}>
+        <Path d={PIECE_PATH} fill={color} />
       </Svg>
     </Animated.View>
   );
@@ -86,5 +82,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  piece: { position: 'absolute', top: -PIECE_SIZE },
+  piece: { position: 'absolute', top: -PIECE_BOX.width },
 });

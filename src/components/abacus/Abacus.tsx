@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { getDigit, listColumnIndexes } from '../../domain/abacus/digits';
@@ -12,6 +12,7 @@ import { Beam } from './Beam';
 import { Column } from './Column';
 import { DigitRow } from './DigitRow';
 import { type ColumnMarks, FrameShapes, getFrameRadius } from './FrameShapes';
+import { RestingBeads } from './RestingBeads';
 import { useClearAbacus } from './useAbacus';
 
 export type AbacusOptions = ColumnMarks & {
@@ -70,6 +71,9 @@ export function Abacus({ maxWidth, maxHeight, ...options }: AbacusProps) {
     [maxWidth, maxHeight, digitRowHeight, columnCount],
   );
   const { width, height, frameWidth } = geometry;
+  // Mounting every bead's handlers takes several times as long as the rest of
+  // the screen. A picture of the beads lets the screen open in the meantime.
+  const areColumnsMounted = useDeferredValue(true, false);
 
   // A drag is measured in screen coordinates, which a rotation invalidates.
   useEffect(
@@ -87,7 +91,7 @@ export function Abacus({ maxWidth, maxHeight, ...options }: AbacusProps) {
   return (
     <View style={{ width, height: height + digitRowHeight }}>
       <View style={frameStyle}>
-        <Svg width={width} height={height}>
+        <Svg width={Math.ceil(width)} height={Math.ceil(height)}>
           <FrameShapes
             geometry={geometry}
             colors={colors}
@@ -96,22 +100,32 @@ export function Abacus({ maxWidth, maxHeight, ...options }: AbacusProps) {
             errorColumns={errorColumns}
             quotientColumnIndex={quotientColumnIndex}
           />
+          {!areColumnsMounted && visibility === 'visible' && (
+            <RestingBeads
+              value={controller.getValue()}
+              geometry={geometry}
+              colors={colors}
+            />
+          )}
         </Svg>
         <View style={[panelStyle, !isInteractive && styles.inert]}>
-          {listColumnIndexes(columnCount).map(columnIndex => (
-            <Column
-              key={columnIndex}
-              controller={controller}
-              columnIndex={columnIndex}
-              unitColumnIndex={unitColumnIndex}
-              geometry={geometry}
-              visibility={visibility}
-              isInteractive={isInteractive}
-              targetDigit={
-                targetValue === null ? null : getDigit(targetValue, columnIndex)
-              }
-            />
-          ))}
+          {areColumnsMounted &&
+            listColumnIndexes(columnCount).map(columnIndex => (
+              <Column
+                key={columnIndex}
+                controller={controller}
+                columnIndex={columnIndex}
+                unitColumnIndex={unitColumnIndex}
+                geometry={geometry}
+                visibility={visibility}
+                isInteractive={isInteractive}
+                targetDigit={
+                  targetValue === null
+                    ? null
+                    : getDigit(targetValue, columnIndex)
+                }
+              />
+            ))}
           <Beam geometry={geometry} onSwipe={onSwipeClear ?? clearAbacus} />
         </View>
         {renderOverlay && (

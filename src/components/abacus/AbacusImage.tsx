@@ -1,16 +1,9 @@
 import { memo } from 'react';
-import Svg, { G } from 'react-native-svg';
-import { getRestOffset, isBeadActive } from '../../domain/abacus/beads';
-import { getDigit, listColumnIndexes } from '../../domain/abacus/digits';
-import {
-  BEAD_INDEXES,
-  createGeometry,
-  getBeadTop,
-  getColumnLeft,
-} from '../../domain/abacus/geometry';
-import { type AbacusColors, getBeadShades } from '../../theme/abacusColors';
-import { BEAD_BOX_SIZE, BeadShape } from './BeadShape';
+import Svg from 'react-native-svg';
+import { createGeometry } from '../../domain/abacus/geometry';
+import type { AbacusColors } from '../../theme/abacusColors';
 import { FrameShapes } from './FrameShapes';
+import { RestingBeads } from './RestingBeads';
 
 type AbacusImageProps = {
   value: number;
@@ -29,31 +22,10 @@ export const AbacusImage = memo(function AbacusImageView({
   colors,
 }: AbacusImageProps) {
   const geometry = createGeometry(maxWidth, maxHeight, columnCount);
-  const { width, height, frameWidth, columnWidth, beadHeight } = geometry;
-  const scale = `${columnWidth / BEAD_BOX_SIZE} ${beadHeight / BEAD_BOX_SIZE}`;
-
-  function renderBead(columnIndex: number, beadIndex: number) {
-    const digit = getDigit(value, columnIndex);
-    const offset = getRestOffset(digit, beadIndex);
-    const left = frameWidth + getColumnLeft(geometry, columnIndex);
-    const top = frameWidth + getBeadTop(geometry, beadIndex, offset);
-    const isActive = isBeadActive(digit, beadIndex);
-    return (
-      <G
-        key={`${columnIndex}-${beadIndex}`}
-        transform={`translate(${left} ${top}) scale(${scale})`}
-      >
-        <BeadShape shades={getBeadShades(colors, columnIndex, isActive)} />
-      </G>
-    );
-  }
-
   return (
-    <Svg width={width} height={height} pointerEvents="none">
+    <Svg width={Math.ceil(geometry.width)} height={Math.ceil(geometry.height)}>
       <FrameShapes geometry={geometry} colors={colors} unitColumnIndex={0} />
-      {listColumnIndexes(columnCount).flatMap(columnIndex =>
-        BEAD_INDEXES.map(beadIndex => renderBead(columnIndex, beadIndex)),
-      )}
+      <RestingBeads value={value} geometry={geometry} colors={colors} />
     </Svg>
   );
 });

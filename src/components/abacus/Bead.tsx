@@ -1,36 +1,26 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getBeadTop, HEAVEN_BEAD_INDEX } from '../../domain/abacus/geometry';
 import type { MoveStyle } from '../../domain/settings';
 import { BeadContent, type BeadContentProps } from './BeadContent';
-import { useBeadGesture } from './useBeadGesture';
+import { BeadTouchTarget } from './BeadTouchTarget';
 import type { ColumnMotion } from './useColumnMotion';
 
 type BeadProps = ColumnMotion & BeadContentProps & { moveStyle: MoveStyle };
 
-/**
- * The moving view of one bead. Its props do not depend on the digit, so a
- * committed move does not reconfigure its gesture handlers.
- */
+/** The moving view of one bead. */
 export const Bead = memo(function BeadView({
   moveStyle,
   offsets,
   dispatchEvent,
   ...contentProps
 }: BeadProps) {
-  const { columnIndex, beadIndex, geometry } = contentProps;
+  const { controller, columnIndex, beadIndex, geometry } = contentProps;
   const testID =
     beadIndex === HEAVEN_BEAD_INDEX
       ? `bead-${columnIndex}-heaven`
       : `bead-${columnIndex}-earth-${beadIndex - 1}`;
-  const gesture = useBeadGesture({
-    beadIndex,
-    testID,
-    moveStyle,
-    dispatchEvent,
-  });
   const { travel, columnWidth, beadHeight } = geometry;
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (offsets.get()[beadIndex] ?? 0) * travel }],
@@ -42,14 +32,21 @@ export const Bead = memo(function BeadView({
   };
 
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View
+    <Animated.View
+      testID={testID}
+      style={[styles.bead, frameStyle, animatedStyle]}
+    >
+      <BeadContent {...contentProps} />
+      <BeadTouchTarget
+        controller={controller}
+        columnIndex={columnIndex}
+        beadIndex={beadIndex}
+        geometry={geometry}
         testID={testID}
-        style={[styles.bead, frameStyle, animatedStyle]}
-      >
-        <BeadContent {...contentProps} />
-      </Animated.View>
-    </GestureDetector>
+        moveStyle={moveStyle}
+        dispatchEvent={dispatchEvent}
+      />
+    </Animated.View>
   );
 });
 

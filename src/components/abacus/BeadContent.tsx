@@ -1,19 +1,15 @@
-import { StyleSheet, View } from 'react-native';
 import {
-  getGapShare,
   getTargetRole,
   getTogglePush,
   isBeadActive,
-  UP,
 } from '../../domain/abacus/beads';
-import { getDigit } from '../../domain/abacus/digits';
 import type { Geometry } from '../../domain/abacus/geometry';
 import { useTheme } from '../../hooks/useTheme';
 import { getBeadShades } from '../../theme/abacusColors';
 import type { AbacusController } from './abacusController';
 import { BeadFace } from './BeadFace';
 import { TargetArrow } from './TargetArrow';
-import { useAbacusValue } from './useAbacus';
+import { useColumnDigit } from './useAbacus';
 
 export type BeadVisibility = 'visible' | 'faint' | 'hidden';
 
@@ -26,7 +22,7 @@ export type BeadContentProps = {
   targetDigit: number | null;
 };
 
-/** The parts of a bead that depend on the committed digit. */
+/** The face of a bead and its target marks, for the committed digit. */
 export function BeadContent({
   controller,
   columnIndex,
@@ -36,26 +32,19 @@ export function BeadContent({
   targetDigit,
 }: BeadContentProps) {
   const { abacus } = useTheme();
-  const digit = useAbacusValue(controller, value =>
-    getDigit(value, columnIndex),
-  );
+  const digit = useColumnDigit(controller, columnIndex);
   const { direction } = getTogglePush(digit, beadIndex);
   const targetRole = getTargetRole(digit, targetDigit ?? digit, beadIndex);
   const isActive = isBeadActive(digit, beadIndex);
-  const gapHeight = getGapShare(digit, beadIndex) * geometry.travel;
-  const gapStyle = {
-    top: direction === UP ? -gapHeight : geometry.beadHeight,
-    height: gapHeight,
-  };
 
   return (
     <>
-      <View collapsable={false} style={[styles.gapTarget, gapStyle]} />
       {visibility !== 'hidden' && (
         <BeadFace
+          geometry={geometry}
           shades={getBeadShades(abacus, columnIndex, isActive)}
           isFaint={visibility === 'faint'}
-          isOutlined={targetRole !== null}
+          outlineColor={targetRole && abacus.marker}
         />
       )}
       {targetRole === 'pushed' && (
@@ -64,8 +53,3 @@ export function BeadContent({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Extends the touch target over the empty stretch of rod beside the bead.
-  gapTarget: { position: 'absolute', width: '100%' },
-});

@@ -1,50 +1,58 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from '../../hooks/useTheme';
+import type { Geometry } from '../../domain/abacus/geometry';
 import type { BeadShades } from '../../theme/abacusColors';
-import { BEAD_BOX_SIZE, BEAD_OUTLINE, BeadShape } from './BeadShape';
+import { BEAD_POLYGONS, createBeadPath } from './beadPaths';
+import { BeadShapes } from './BeadShapes';
 
 const FAINT_OPACITY = 0.24;
+/** In bead heights. */
+const OUTLINE_WIDTH = 0.07;
 
 type BeadFaceProps = {
+  geometry: Geometry;
   shades: BeadShades;
   isFaint: boolean;
-  isOutlined: boolean;
+  outlineColor: string | null;
 };
 
-/** The picture of a bead. It fills its parent. */
+/**
+ * The picture of one movable bead. On a phone, `Svg` truncates a fractional
+ * size, and applies an opacity twice if it is given as a style.
+ */
 export const BeadFace = memo(function BeadFaceView({
+  geometry,
   shades,
   isFaint,
-  isOutlined,
+  outlineColor,
 }: BeadFaceProps) {
-  const { marker } = useTheme().abacus;
+  const { columnWidth: width, beadHeight: height } = geometry;
+  const strokeWidth = height * OUTLINE_WIDTH;
+  const outlineBox = {
+    left: strokeWidth / 3,
+    top: strokeWidth / 3,
+    width: width - (2 * strokeWidth) / 3,
+    height: height - (2 * strokeWidth) / 3,
+  };
   return (
     <Svg
-      width="100%"
-      height="100%"
-      viewBox={`0 0 ${BEAD_BOX_SIZE} ${BEAD_BOX_SIZE}`}
-      preserveAspectRatio="none"
-      style={[styles.face, isFaint && styles.faint]}
+      width={Math.ceil(width)}
+      height={Math.ceil(height)}
+      opacity={isFaint ? FAINT_OPACITY : 1}
     >
-      <BeadShape shades={shades} />
-      {isOutlined && (
+      <BeadShapes
+        boxes={[{ left: 0, top: 0, width, height }]}
+        shades={shades}
+      />
+      {outlineColor && (
         <Path
-          d={BEAD_OUTLINE}
-          transform="translate(2.5 2.5) scale(0.95)"
+          d={createBeadPath(BEAD_POLYGONS.outline, [outlineBox])}
           fill="none"
-          stroke={marker}
-          strokeWidth={7}
+          stroke={outlineColor}
+          strokeWidth={strokeWidth}
           strokeLinejoin="round"
         />
       )}
     </Svg>
   );
-});
-
-const styles = StyleSheet.create({
-  // The whole rectangle of the parent is the touch target, not the shape.
-  face: { pointerEvents: 'none' },
-  faint: { opacity: FAINT_OPACITY },
 });

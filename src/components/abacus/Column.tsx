@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { getColumnName } from '../../content/explanations/columnNames';
-import { getDigit, replaceDigit } from '../../domain/abacus/digits';
+import { replaceDigit } from '../../domain/abacus/digits';
 import { BEAD_INDEXES } from '../../domain/abacus/geometry';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useSetting } from '../../hooks/useSetting';
 import { Bead } from './Bead';
 import type { BeadContentProps } from './BeadContent';
-import { useAbacusValue } from './useAbacus';
+import { useColumnDigit } from './useAbacus';
 import { useColumnMotion } from './useColumnMotion';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -28,9 +28,7 @@ function AdjustableColumn({
   children,
 }: ColumnProps & { children: ReactNode }) {
   const feedback = useFeedback();
-  const digit = useAbacusValue(controller, value =>
-    getDigit(value, columnIndex),
-  );
+  const digit = useColumnDigit(controller, columnIndex);
   const name = getColumnName(columnIndex - unitColumnIndex);
   const isDigitHidden = visibility === 'hidden';
 

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getDigit, listColumnIndexes } from '../../domain/abacus/digits';
+import { listColumnIndexes } from '../../domain/abacus/digits';
 import type { Geometry } from '../../domain/abacus/geometry';
 import { FONTS, LINE_HEIGHT_RATIO } from '../../theme/typography';
 import { Numeral } from '../Numeral';
 import type { AbacusController } from './abacusController';
-import { useAbacusValue } from './useAbacus';
+import { useAbacusValue, useColumnDigit } from './useAbacus';
 
 type ColumnDigitProps = {
   controller: AbacusController;
@@ -22,9 +22,7 @@ const ColumnDigit = memo(function ColumnDigitView({
   size,
   hasError,
 }: ColumnDigitProps) {
-  const digit = useAbacusValue(controller, value =>
-    getDigit(value, columnIndex),
-  );
+  const digit = useColumnDigit(controller, columnIndex);
   const isLeadingZero = useAbacusValue(
     controller,
     value => columnIndex > unitColumnIndex && value < 10 ** columnIndex,

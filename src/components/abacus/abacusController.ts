@@ -92,8 +92,18 @@ export function createAbacusController(initialValue: number) {
       emitInput();
     },
 
+    /** `listener` is called at once if there was a reset after `knownRevision`. */
+    subscribeToReset(
+      knownRevision: number,
+      listener: (reset: AbacusReset) => void,
+    ) {
+      if (knownRevision !== revision) {
+        listener({ value, revision, durationMs: 0 });
+      }
+      return resetEmitter.subscribe(listener);
+    },
+
     subscribeToChange: changeEmitter.subscribe,
-    subscribeToReset: resetEmitter.subscribe,
     subscribeToInput: inputEmitter.subscribe,
   };
 }

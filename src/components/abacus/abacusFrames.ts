@@ -22,7 +22,7 @@ export type AbacusFrames = {
 const PORTRAIT_HEIGHT_FRACTION = 0.415;
 
 /** The margin beside a full-width abacus. */
-export const ABACUS_MARGIN = 6;
+export const ABACUS_MARGIN = 5;
 
 /** Returns the height of the abacus and its digits in portrait. */
 export function getPortraitAbacusHeight(layout: Layout): number {

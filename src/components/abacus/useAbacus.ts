@@ -4,6 +4,7 @@ import {
   useState,
   useSyncExternalStore,
 } from 'react';
+import { getDigit } from '../../domain/abacus/digits';
 import { useFeedback } from '../../hooks/useFeedback';
 import {
   type AbacusController,
@@ -24,6 +25,13 @@ export function useAbacusValue<Result extends number | boolean | string>(
   return useSyncExternalStore(controller.subscribeToChange, () =>
     select(controller.getValue()),
   );
+}
+
+export function useColumnDigit(
+  controller: AbacusController,
+  columnIndex: number,
+): number {
+  return useAbacusValue(controller, value => getDigit(value, columnIndex));
 }
 
 /** Calls `listener` after each touch-down, release and change by the user. */

@@ -11,7 +11,7 @@ const DRAG_THRESHOLD = 4;
 /** The sideways drift, in dp, that still counts as a tap. */
 const MAX_TAP_DISTANCE = 14;
 
-type BeadGestureOptions = {
+export type BeadGestureOptions = {
   beadIndex: number;
   testID: string;
   moveStyle: MoveStyle;

@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect } from 'react';
+import { useCallback, useLayoutEffect, useState } from 'react';
 import {
   Easing,
   type SharedValue,
@@ -49,7 +49,8 @@ export function useColumnMotion(
   const { reportColumn } = controller;
   const initialDigit = getDigit(controller.getValue(), columnIndex);
   const state = useSharedValue(createColumnState(initialDigit));
-  const revision = useSharedValue(controller.getRevision());
+  const [initialRevision] = useState(controller.getRevision);
+  const revision = useSharedValue(initialRevision);
   const offsets = useSharedValue(getRestOffsets(initialDigit));
 
   useLayoutEffect(() => {
@@ -64,10 +65,10 @@ export function useColumnMotion(
         offsets.set(withTiming(getRestOffsets(digit), timing));
       }
     }
-    return controller.subscribeToReset(reset =>
+    return controller.subscribeToReset(initialRevision, reset =>
       scheduleOnUI(applyReset, reset),
     );
-  }, [controller, columnIndex, state, revision, offsets]);
+  }, [controller, columnIndex, initialRevision, state, revision, offsets]);
 
   const dispatchEvent = useCallback(
     (event: ColumnEvent) => {

@@ -70,11 +70,8 @@ export function applyPushes(digit: number, pushes: Push[]): number {
   return (heavenOffset === 1 ? HEAVEN_BEAD_VALUE : 0) + earthValue;
 }
 
-/**
- * Returns the part of the adjacent gap, as a fraction of the travel, that
- * belongs to the bead's touch target. The targets of a column then tile it.
- */
-export function getGapShare(digit: number, beadIndex: number): number {
+function getGapShare(digit: number, beadIndex: number): number {
+  'worklet';
   if (beadIndex === HEAVEN_BEAD_INDEX) {
     return 1;
   }
@@ -83,6 +80,18 @@ export function getGapShare(digit: number, beadIndex: number): number {
     return 0;
   }
   return activeCount === 0 || activeCount === EARTH_BEAD_COUNT ? 1 : 0.5;
+}
+
+/**
+ * Returns how far the bead's touch target extends over the adjacent gap, as a
+ * fraction of the travel. The targets of a deck then tile it completely.
+ */
+export function getTouchMargins(digit: number, beadIndex: number) {
+  'worklet';
+  const share = getGapShare(digit, beadIndex);
+  return getRestOffset(digit, beadIndex) === 1
+    ? { above: share, below: 0 }
+    : { above: 0, below: share };
 }
 
 /** 'pushed' is the bead that the finger touches; 'carried' beads move with it. */

@@ -1,5 +1,12 @@
 import { EARTH_BEAD_COUNT } from './beadMove';
-import { DOWN, getRestOffset, getTogglePush, type Push, UP } from './beads';
+import {
+  DOWN,
+  getRestOffset,
+  getTogglePush,
+  getTouchMargins,
+  type Push,
+  UP,
+} from './beads';
 import { type Geometry, getBeadTop, HEAVEN_BEAD_INDEX } from './geometry';
 
 /** One finger that holds a bead. Lengths in dp; positive is downward. */
@@ -14,7 +21,7 @@ export type Drag = Push & {
 
 export type PartialPush = Push & { distance: number };
 
-/** `localY` is the finger's position relative to the top of the bead. */
+/** `localY` is the finger's position relative to the top of the touch target. */
 export function createDrag(
   digit: number,
   touch: { beadIndex: number; absoluteY: number; localY: number },
@@ -23,12 +30,15 @@ export function createDrag(
   'worklet';
   const { beadIndex, absoluteY, localY } = touch;
   const offset = getRestOffset(digit, beadIndex);
+  const beadY =
+    localY - getTouchMargins(digit, beadIndex).above * geometry.travel;
   return {
     ...getTogglePush(digit, beadIndex),
     startAbsoluteY: absoluteY,
+    // A touch in the gap counts from the bead, so a short flick cannot cross the beam.
     startPanelY:
       getBeadTop(geometry, beadIndex, offset) +
-      Math.min(Math.max(localY, 0), geometry.beadHeight),
+      Math.min(Math.max(beadY, 0), geometry.beadHeight),
     translation: 0,
     minTranslation: 0,
     maxTranslation: 0,

@@ -33,7 +33,7 @@ export function createGeometry(
 ): Geometry {
   const frameWidth = Math.max(
     4,
-    Math.round(Math.min(maxWidth, maxHeight) / 36),
+    Math.floor(Math.min(maxWidth, maxHeight) / 36),
   );
   const maxColumnWidth = (maxWidth - 2 * frameWidth) / columnCount;
   const beadHeight = Math.min(
