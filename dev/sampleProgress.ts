@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import { LESSONS } from '../src/content/lessons/lessons';
 import { generateProblem } from '../src/domain/problems/generateProblem';
 import { OPERATIONS, type Problem } from '../src/domain/problems/types';
 import { formatLocalDate } from '../src/domain/progress/localDate';
@@ -21,10 +22,12 @@ import { listTechniques } from '../src/domain/solver/classifyProblem';
 import type { Store } from '../src/services/types';
 import { createAppStore } from '../src/store/createAppStore';
 import { finishSession } from '../src/store/finishSession';
+import { finishLesson, saveLessonStep } from '../src/store/lessonsSlice';
 import { createFakeStore } from '../test/fakes/fakeStore';
 
 const SEED = 7;
 const DAY_COUNT = 24;
+const DONE_LESSON_COUNT = 10;
 /** The days without practice, counted back from today. */
 const REST_DAYS_AGO = [4, 13, 14, 20];
 const SKIP_PROBABILITY = 0.03;
@@ -118,7 +121,7 @@ function simulateSession(
   };
 }
 
-/** Replaces the sessions, bests and badges in `store` with weeks that end at `now`. */
+/** Replaces the lessons, sessions, bests and badges in `store` with weeks that end at `now`. */
 export async function writeSampleProgress(store: Store, now: Date) {
   const memoryStore = createFakeStore();
   const appStore = await createAppStore({
@@ -127,6 +130,14 @@ export async function writeSampleProgress(store: Store, now: Date) {
     onSaveFailure: () => console.error('The sample progress was not saved'),
   });
   const getRandom = createRandom(SEED);
+
+  LESSONS.slice(0, DONE_LESSON_COUNT + 1).forEach(({ id }, lessonIndex) => {
+    if (lessonIndex < DONE_LESSON_COUNT) {
+      appStore.dispatch(finishLesson(id));
+    } else {
+      appStore.dispatch(saveLessonStep({ lessonId: id, stepIndex: 2 }));
+    }
+  });
 
   for (let daysAgo = DAY_COUNT - 1; daysAgo >= 0; daysAgo--) {
     const experience = 1 - daysAgo / DAY_COUNT;

@@ -8,6 +8,7 @@ import {
   runWithPreview,
 } from '../previewBrowser';
 import { GENERAL_SCENES } from './generalScenes';
+import { LESSON_SCENES } from './lessonScenes';
 import type { Scene } from './scene';
 import { SESSION_SCENES } from './sessionScenes';
 
@@ -21,7 +22,7 @@ const DEVICES: Record<string, Device> = {
   },
   '1180x820': { width: 1180, height: 820, insets: { top: 24, bottom: 20 } },
 };
-const SCENES = [...GENERAL_SCENES, ...SESSION_SCENES];
+const SCENES = [...GENERAL_SCENES, ...SESSION_SCENES, ...LESSON_SCENES];
 const WORKER_COUNT = 3;
 const SETTLE_DELAY_MS = 450;
 

@@ -13,13 +13,18 @@ type MoveChipsProps = {
   unitColumnIndex?: number;
 };
 
-/** The direction, amount and finger of the current move and of those near it. */
+/**
+ * The direction, amount and finger of the current move and of those near it.
+ * Where room is short, only the current move names its finger.
+ */
 export function MoveChips({
   moves,
   moveIndex,
   unitColumnIndex,
 }: MoveChipsProps) {
-  const visibleCount = useLayout().isCompact ? 2 : 4;
+  const { isCompact } = useLayout();
+  const visibleCount = isCompact ? 2 : 3;
+  const hasRoomForFingers = !isCompact && moves.length <= 2;
   const firstIndex = Math.max(
     0,
     Math.min(moveIndex, moves.length - visibleCount),
@@ -32,18 +37,21 @@ export function MoveChips({
         .slice(firstIndex, firstIndex + visibleCount)
         .map((move, offset) => {
           const index = firstIndex + offset;
-          const { label, spokenLabel } = describeMove(move, unitColumnIndex);
+          const description = describeMove(move, unitColumnIndex);
+          const isCurrent = index >= moveIndex && index < endIndex;
           return (
             <Chip
               key={index}
-              text={label}
-              label={spokenLabel}
+              text={
+                isCurrent || hasRoomForFingers
+                  ? description.label
+                  : description.shortLabel
+              }
+              label={description.spokenLabel}
               icon={
                 index < moveIndex ? 'check' : `arrow-${getMoveDirection(move)}`
               }
-              tone={
-                index >= moveIndex && index < endIndex ? 'primary' : 'tinted'
-              }
+              tone={isCurrent ? 'primary' : 'tinted'}
             />
           );
         })}

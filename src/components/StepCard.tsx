@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLayout } from '../hooks/useLayout';
 import { SPACING } from '../theme/tokens';
@@ -10,30 +10,46 @@ import { Text } from './Text';
 /** Returns the largest font size of a problem on a `StepCard`. */
 export function useStepProblemSize(): number {
   const { isCompact, scale } = useLayout();
-  return isCompact ? 24 : 42 * scale;
+  return isCompact ? 20 : 42 * scale;
 }
 
 type StepCardProps = {
   heading: string;
-  /** The problem, or a picture. */
+  /** The problem or number. In a compact layout it shares a line with the heading. */
   figure?: ReactNode;
-  /** May contain `**` emphasis. It is announced to the screen reader. */
+  /** May contain `**` emphasis. */
   text: string;
+  /** What the screen reader announces, in place of `text`. */
+  announcement?: string;
+  /** Enlarges `text`, except in a compact layout. For a card that holds little else. */
+  isTextLarge?: boolean;
   /** Shown below the text, such as `MoveChips`. */
   children?: ReactNode;
 };
 
 /** The explanation of one step of a solution or a lesson. */
-export function StepCard({ heading, figure, text, children }: StepCardProps) {
+export function StepCard({
+  heading,
+  figure,
+  text,
+  announcement = text,
+  isTextLarge = false,
+  children,
+}: StepCardProps) {
   const { isCompact } = useLayout();
-  useAnnouncement(text);
+  const regularPreset = isTextLarge ? 'bodyLarge' : 'body';
+  useAnnouncement(announcement);
   return (
     <Card style={[styles.card, isCompact && styles.compact]}>
-      <Text preset="label" color="mutedText" role="heading">
-        {heading}
-      </Text>
-      {figure}
-      <RichText preset={isCompact ? 'bodySmall' : 'body'}>{text}</RichText>
+      <View style={isCompact ? styles.inlineHeader : styles.header}>
+        <Text preset="label" color="mutedText" role="heading">
+          {heading}
+        </Text>
+        {figure}
+      </View>
+      <RichText preset={isCompact ? 'bodySmall' : regularPreset}>
+        {text}
+      </RichText>
       {children}
     </Card>
   );
@@ -41,5 +57,13 @@ export function StepCard({ heading, figure, text, children }: StepCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
+  header: { gap: 6 },
+  inlineHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   compact: { gap: 2, paddingVertical: SPACING.sm },
 });

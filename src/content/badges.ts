@@ -1,6 +1,6 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { BadgeCondition } from '../domain/progress/badgeRules';
-import { LESSON_COUNT } from './lessons/lessonCount';
+import { LESSONS } from './lessons/lessons';
 
 export type Badge = {
   /** Stored with each earned badge, so it never changes. */
@@ -59,7 +59,7 @@ export const BADGES: readonly Badge[] = [
     conditionText: 'Finish every lesson',
     icon: 'school',
     accent: 'indigo',
-    condition: { kind: 'lessonsDone', threshold: LESSON_COUNT },
+    condition: { kind: 'lessonsDone', threshold: LESSONS.length },
   },
   {
     id: 'correct1000',

@@ -8,12 +8,14 @@ import { useMemo } from 'react';
 import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/about/AboutScreen';
 import { FreeformScreen } from '../screens/freeform/FreeformScreen';
+import { LessonScreen } from '../screens/lesson/LessonScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { SessionScreen } from '../screens/session/SessionScreen';
 import { SetupScreen } from '../screens/setup/SetupScreen';
 import { SolutionScreen } from '../screens/solution/SolutionScreen';
 import { SummaryScreen } from '../screens/summary/SummaryScreen';
+import { TutorialsScreen } from '../screens/tutorials/TutorialsScreen';
 import { WorkItOutScreen } from '../screens/workItOut/WorkItOutScreen';
 import { MainTabs } from './MainTabs';
 
@@ -21,6 +23,7 @@ const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Tabs: MainTabs,
+    Tutorials: TutorialsScreen,
     Setup: SetupScreen,
     Summary: SummaryScreen,
     Review: ReviewScreen,
@@ -34,6 +37,7 @@ const RootStack = createNativeStackNavigator({
       screenOptions: { gestureEnabled: false },
       screens: {
         Freeform: FreeformScreen,
+        Lesson: LessonScreen,
         Session: SessionScreen,
         Solution: SolutionScreen,
       },

@@ -7,7 +7,7 @@ import {
   createSkippedRecord,
   repeatRecord,
 } from '../../test/storage/sessionResults';
-import { LESSON_COUNT } from '../content/lessons/lessonCount';
+import { LESSONS } from '../content/lessons/lessons';
 import { createProblem } from '../domain/problems/operands';
 import { OPERATIONS } from '../domain/problems/types';
 import { selectBadges } from './badgesSlice';
@@ -39,7 +39,7 @@ async function getBadgeStatus(badgeId, actions) {
 
 describe.each([
   ['firstSteps', 1, finishLessons],
-  ['student', LESSON_COUNT, finishLessons],
+  ['student', LESSONS.length, finishLessons],
   ['correct10', 10, finishCorrect],
   ['correct100', 100, finishCorrect],
   ['correct1000', 1000, finishCorrect],

@@ -7,7 +7,7 @@ import {
 import { formatCount } from '../formatCount';
 import { getColumnName } from './columnNames';
 
-function describeActiveBeads(digit: number): string {
+export function describeActiveBeads(digit: number): string {
   const earthCount = digit % HEAVEN_BEAD_VALUE;
   const parts = [
     digit >= HEAVEN_BEAD_VALUE && 'the heaven bead',

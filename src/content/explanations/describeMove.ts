@@ -10,6 +10,8 @@ const FINGER_NAMES: Record<Finger, string> = {
 export type MoveDescription = {
   /** Such as "+5 · index finger". */
   label: string;
+  /** Such as "+5". */
+  shortLabel: string;
   /** For screen readers. */
   spokenLabel: string;
 };
@@ -27,6 +29,7 @@ export function describeMove(
     move.delta * 10 ** Math.max(0, move.columnIndex - unitColumnIndex);
   return {
     label: `${formatSigned(amount)} · ${finger}`,
+    shortLabel: formatSigned(amount),
     spokenLabel: `On ${describeColumn(move.columnIndex)}, ${describeBeadAction(
       move,
     )} with your ${finger}`,

@@ -14,7 +14,9 @@ import { selectHighestBest } from '../../store/bestSlice';
 import { useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme/tokens';
 import { ModeCard } from './ModeCard';
+import { NextLessonCard } from './NextLessonCard';
 import { ProgressLinkCard } from './ProgressLinkCard';
+import { TutorialsCard } from './TutorialsCard';
 
 export function HomeScreen() {
   const navigation = useStackNavigation();
@@ -30,29 +32,40 @@ export function HomeScreen() {
   return (
     <BannerScreen
       banner={
-        <View style={styles.titleRow}>
-          <Text
-            preset="heading"
-            role="heading"
-            color="onHeader"
-            style={styles.title}
-          >
-            Pachi
-          </Text>
-          <Chip
-            tone="header"
-            icon="medal"
-            text={formatCount(badgeCount, 'badge')}
-          />
-          <Chip
-            tone="header"
-            icon="lightning-bolt"
-            text={`Best ${bestCount ?? '—'}`}
-            label={`Best Challenge score: ${bestCount ?? 'none yet'}`}
-          />
-        </View>
+        <>
+          <View style={styles.titleRow}>
+            <Text
+              preset="heading"
+              role="heading"
+              color="onHeader"
+              style={styles.title}
+            >
+              Pachi
+            </Text>
+            <Chip
+              tone="header"
+              icon="medal"
+              text={formatCount(badgeCount, 'badge')}
+            />
+            <Chip
+              tone="header"
+              icon="lightning-bolt"
+              text={`Best ${bestCount ?? '—'}`}
+              label={`Best Challenge score: ${bestCount ?? 'none yet'}`}
+            />
+          </View>
+          <NextLessonCard />
+        </>
       }
     >
+      {hasTwoColumns ? (
+        <Grid columnCount={2}>
+          <TutorialsCard />
+          <ProgressLinkCard />
+        </Grid>
+      ) : (
+        <TutorialsCard />
+      )}
       <Grid columnCount={hasTwoColumns ? 4 : 2}>
         <ModeCard
           testID="home-card-freeform"
@@ -73,7 +86,7 @@ export function HomeScreen() {
           />
         ))}
       </Grid>
-      <ProgressLinkCard />
+      {!hasTwoColumns && <ProgressLinkCard />}
     </BannerScreen>
   );
 }

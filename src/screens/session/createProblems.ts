@@ -1,3 +1,5 @@
+import { getLesson, LESSONS } from '../../content/lessons/lessons';
+import { generateDrillProblems } from '../../domain/lessons/lessonDrill';
 import type { Problem } from '../../domain/problems/types';
 import type { RandomSource } from '../../domain/random';
 import {
@@ -18,6 +20,10 @@ export function createProblems(
   const problemCount = getProblemCount(mode, setup);
   if (origin.kind === 'mistakes') {
     return selectMistakes(state).slice(0, problemCount);
+  }
+  if (origin.kind === 'lesson') {
+    const lesson = getLesson(origin.lessonId);
+    return generateDrillProblems(LESSONS, lesson, getRandom);
   }
   const { columnCount } = selectSettings(state);
   return collectProblems(problemCount, () =>

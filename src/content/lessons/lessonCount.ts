@@ -1,1 +1,0 @@
-export const LESSON_COUNT = 38;
