@@ -1,0 +1,32 @@
+import { expect } from '@playwright/test';
+import { THEMES } from '../src/theme/themes';
+import { chooseOptions, openCard, openTab } from './support/app';
+import { test } from './support/consoleProblems';
+
+test('the theme survives a reload', async ({ page }) => {
+  await page.goto('/');
+  await openTab(page, 'settings');
+  await chooseOptions(page, 'Matcha');
+  await expect(page.getByRole('radio', { name: 'Matcha' })).toBeChecked();
+
+  await page.reload();
+  await openCard(page, 'freeform');
+
+  const panel = page.locator(`rect[fill="${THEMES.matcha.abacus.panel}"]`);
+  await expect(panel.filter({ visible: true })).toHaveCount(1);
+});
+
+test('the setup choices survive a reload', async ({ page }) => {
+  const optionNames = ['Division', 'Level 3', '20 problems'];
+  await page.goto('/');
+  await openCard(page, 'relax');
+  await chooseOptions(page, ...optionNames);
+  await expect(page.getByRole('radio', { name: '20 problems' })).toBeChecked();
+
+  await page.reload();
+  await openCard(page, 'relax');
+
+  for (const name of optionNames) {
+    await expect(page.getByRole('radio', { name })).toBeChecked();
+  }
+});
