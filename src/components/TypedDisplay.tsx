@@ -12,21 +12,33 @@ const CARET_WIDTH = 5;
 /** Text that would be smaller than this wraps onto further lines. */
 const MIN_FONT_SIZE = 20;
 
-type TypedDisplayProps = { label: string; text: string };
+type TypedDisplayProps = {
+  label: string;
+  text: string;
+  /** One small line without `label`, to leave room for a message. */
+  isCondensed?: boolean;
+};
 
 /** What has been typed on a `Keypad`, with a caret. */
-export function TypedDisplay({ label, text }: TypedDisplayProps) {
+export function TypedDisplay({
+  label,
+  text,
+  isCondensed = false,
+}: TypedDisplayProps) {
   const { colors } = useTheme();
   const { isCompact, scale } = useLayout();
-  const maxSize = (isCompact ? 48 : 64) * scale;
+  const fullSize = (isCompact ? 48 : 64) * scale;
+  const maxSize = isCondensed ? fullSize / 2 : fullSize;
   const textWidth = useDisplayWidth() - CARET_WIDTH - SPACING.xs;
   const size = Math.max(fitFontSize(text, textWidth, maxSize), MIN_FONT_SIZE);
 
   return (
     <Card>
-      <Text preset="label" color="mutedText" isCentered>
-        {label}
-      </Text>
+      {!isCondensed && (
+        <Text preset="label" color="mutedText" isCentered>
+          {label}
+        </Text>
+      )}
       <View style={[styles.line, { minHeight: maxSize * LINE_HEIGHT_RATIO }]}>
         <Numeral
           testID="typed-text"

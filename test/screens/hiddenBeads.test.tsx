@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { BeadFace } from '../../src/components/abacus/BeadFace';
 import { finishSession } from '../../src/store/finishSession';
 import { createResult, repeatRecord } from '../storage/sessionResults';
-import { getButton, pressButton, renderApp } from '../support/app';
+import { advanceTime, getButton, pressButton, renderApp } from '../support/app';
 import { readBeads, setBeads, tapBead } from '../support/beads';
 import { adjustBeads } from '../support/device';
 import {
@@ -93,6 +93,20 @@ test('a correct Reveal counts toward Mind Eye', async () => {
 
   expect(readScore()).toBe('1 of 5 correct');
   expect(screen.getByText('Mind Eye')).toBeOnTheScreen();
+});
+
+test('the time spent looking at a correct Reveal is not solving time', async () => {
+  await renderApp();
+  await startHiddenBeads('5 problems');
+  await adjustBeads(readAnswer());
+  await pressButton('Reveal');
+
+  await advanceTime(30000);
+
+  await pressButtons(['Next', 'Skip', 'Skip', 'Skip', 'Skip']);
+  expect(
+    screen.getByLabelText(/^Time per problem: 0\.\d s$/),
+  ).toBeOnTheScreen();
 });
 
 test('Faint beads draws every bead faintly and hides the value', async () => {

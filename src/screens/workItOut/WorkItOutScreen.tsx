@@ -21,11 +21,13 @@ import {
   type Refusal,
   type TypedKey,
 } from '../../domain/problems/typedProblem';
+import { useLayout } from '../../hooks/useLayout';
 import { useSetting } from '../../hooks/useSetting';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 
 export function WorkItOutScreen() {
   const navigation = useStackNavigation();
+  const { isCompact } = useLayout();
   const columnCount = useSetting('columnCount');
   const [input, setInput] = useState(EMPTY_TYPED_INPUT);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
@@ -73,7 +75,11 @@ export function WorkItOutScreen() {
       {errorMessage && (
         <Notice tone="error" title="That won’t work" message={errorMessage} />
       )}
-      <TypedDisplay label="Type any problem" text={text} />
+      <TypedDisplay
+        label="Type any problem"
+        text={text}
+        isCondensed={isCompact && errorMessage !== null}
+      />
       {!errorMessage && (
         <Text preset="bodySmall" color="mutedText" isCentered>
           Pachi shows every bead move, and why.
