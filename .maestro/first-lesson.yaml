@@ -1,16 +1,22 @@
 # Needs a device with the app installed; see docs/releasing.md.
 appId: app.pachi.soroban
-name: The first lesson opens and keeps its position
+name: The first lesson takes a bead move and keeps its position
 ---
 - launchApp:
     clearState: true
 - assertVisible: '.*Start with the first lesson.*'
 - tapOn: Start
-- assertVisible:
-    id: abacus-beam
+- assertVisible: Step 1 of 9
 - tapOn: Next
+- assertVisible: Step 2 of 9
+- waitForAnimationToEnd
+- tapOn: Next
+- assertVisible: Step 3 of 9
+- tapOn:
+    id: bead-0-earth-0
+- assertVisible: Step 4 of 9
 - stopApp
 - launchApp
-- tapOn:
-    id: home-card-tutorials
-- assertVisible: '.*Step 2 of.*'
+- assertVisible: '.*Step 4 of 9.*'
+- tapOn: Continue
+- assertVisible: Step 4 of 9

@@ -9,13 +9,14 @@ import { Text } from './Text';
 
 /** Returns the largest font size of a problem on a `StepCard`. */
 export function useStepProblemSize(): number {
-  const { isCompact, scale } = useLayout();
-  return isCompact ? 20 : 42 * scale;
+  const { isCompact, isLandscape, scale } = useLayout();
+  const compactSize = isLandscape ? 30 : 20;
+  return isCompact ? compactSize : 42 * scale;
 }
 
 type StepCardProps = {
   heading: string;
-  /** The problem or number. In a compact layout it shares a line with the heading. */
+  /** The problem or number. On a small phone it shares a line with the heading. */
   figure?: ReactNode;
   /** May contain `**` emphasis. */
   text: string;
@@ -36,12 +37,13 @@ export function StepCard({
   isTextLarge = false,
   children,
 }: StepCardProps) {
-  const { isCompact } = useLayout();
+  const { isCompact, isLandscape } = useLayout();
+  const isHeaderInline = isCompact && !isLandscape;
   const regularPreset = isTextLarge ? 'bodyLarge' : 'body';
   useAnnouncement(announcement);
   return (
     <Card style={[styles.card, isCompact && styles.compact]}>
-      <View style={isCompact ? styles.inlineHeader : styles.header}>
+      <View style={isHeaderInline ? styles.inlineHeader : styles.header}>
         <Text preset="label" color="mutedText" role="heading">
           {heading}
         </Text>

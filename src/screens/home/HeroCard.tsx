@@ -23,7 +23,7 @@ function usePictureSize() {
   const { isTablet, isCompact } = useLayout();
   const { hasTwoColumns, columnWidth } = useColumnMetrics();
   if (isTablet && hasTwoColumns) {
-    return { columnCount: 9, maxWidth: columnWidth * 0.85, maxHeight: 230 };
+    return { columnCount: 9, maxWidth: columnWidth * 0.9, maxHeight: 280 };
   }
   return hasTwoColumns
     ? { columnCount: 5, maxWidth: 110, maxHeight: 68 }

@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Polygon } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { usePromptWidth } from '../../components/abacus/AbacusLayout';
+import {
+  BEAD_POLYGONS,
+  createBeadPath,
+} from '../../components/abacus/beadPaths';
 import { Numeral } from '../../components/Numeral';
 import type { ComplementPairs } from '../../domain/lessons/types';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 
-/** A bead in a unit square, with a margin that separates the rows. */
-const BEAD_POINTS = '0.35,0.05 0.65,0.05 0.97,0.5 0.65,0.95 0.35,0.95 0.03,0.5';
 const BEADS_PER_ROW = 5;
 const BEAD_ASPECT_RATIO = 0.85;
+const ROW_GAP = 1;
 const TILE_PADDING = SPACING.xs;
 const TILE_GAP = SPACING.xs;
 
@@ -22,6 +25,13 @@ function PairTile({ base, digit, beadWidth }: PairTileProps) {
   const { isCompact, scale } = useLayout();
   const rowCount = base / BEADS_PER_ROW;
   const complement = base - digit;
+  const beadHeight = beadWidth * BEAD_ASPECT_RATIO;
+  const boxes = Array.from({ length: base }, (_, beadIndex) => ({
+    left: (beadIndex % BEADS_PER_ROW) * beadWidth,
+    top: Math.floor(beadIndex / BEADS_PER_ROW) * beadHeight,
+    width: beadWidth,
+    height: beadHeight - ROW_GAP,
+  }));
 
   return (
     <View
@@ -30,22 +40,15 @@ function PairTile({ base, digit, beadWidth }: PairTileProps) {
       aria-label={`${digit} and ${complement} make ${base}`}
       style={[styles.tile, { backgroundColor: colors.inset }]}
     >
-      <Svg
-        width={beadWidth * BEADS_PER_ROW}
-        height={beadWidth * BEAD_ASPECT_RATIO * rowCount}
-        viewBox={`0 0 ${BEADS_PER_ROW} ${rowCount}`}
-        preserveAspectRatio="none"
-      >
-        {Array.from({ length: base }, (_, beadIndex) => (
-          <Polygon
-            key={beadIndex}
-            points={BEAD_POINTS}
-            transform={`translate(${beadIndex % BEADS_PER_ROW} ${Math.floor(
-              beadIndex / BEADS_PER_ROW,
-            )})`}
-            fill={beadIndex < digit ? colors.primaryText : colors.warning}
-          />
-        ))}
+      <Svg width={beadWidth * BEADS_PER_ROW} height={beadHeight * rowCount}>
+        <Path
+          d={createBeadPath(BEAD_POLYGONS.outline, boxes.slice(0, digit))}
+          fill={colors.primaryText}
+        />
+        <Path
+          d={createBeadPath(BEAD_POLYGONS.outline, boxes.slice(digit))}
+          fill={colors.warning}
+        />
       </Svg>
       <Numeral size={(isCompact ? 14 : 18) * scale}>
         {`${digit} + ${complement}`}

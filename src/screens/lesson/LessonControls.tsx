@@ -1,11 +1,15 @@
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { canAdvance } from '../../domain/lessons/playerReducer';
+import { useLayout } from '../../hooks/useLayout';
 import type { LessonPlayer } from './useLessonPlayer';
 
 export function LessonControls({ player }: { player: LessonPlayer }) {
   const { step, stepIndex, phase, isPassed, dispatch } = player;
+  const { isCompact, isLandscape } = useLayout();
+  const hasRoomForIcon = !(isCompact && isLandscape);
   const isDemonstrating = phase === 'demonstrating';
+  const icon = isDemonstrating ? 'stop' : 'play';
   const isNextPrimary = step.kind === 'explanation' || isPassed;
 
   return (
@@ -18,7 +22,7 @@ export function LessonControls({ player }: { player: LessonPlayer }) {
       />
       <Button
         label={isDemonstrating ? 'Stop' : 'Show me'}
-        icon={isDemonstrating ? 'stop' : 'play'}
+        icon={hasRoomForIcon ? icon : undefined}
         isWide
         isDisabled={isNextPrimary}
         onPress={() =>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Geometry } from '../../domain/abacus/geometry';
 import type { AbacusPart } from '../../domain/lessons/types';
 import { useTheme } from '../../hooks/useTheme';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS } from '../../theme/tokens';
 import { AbacusLabel, getLabelHeight } from './AbacusLabel';
 
 const PART_NAMES: Record<AbacusPart, string> = {
@@ -13,8 +13,8 @@ const PART_NAMES: Record<AbacusPart, string> = {
 };
 const HEIGHT_RATIO = 1.35;
 const FONT_SIZE_RATIO = 0.58;
-const LINE_WIDTH = 3;
-const DOT_SIZE = 10;
+const LINE_WIDTH_RATIO = 0.12;
+const TIP_SIZE_RATIO = 0.36;
 
 /**
  * Returns the area of `part` that a label points to, on a cleared abacus. A
@@ -53,22 +53,31 @@ type PartLabelsProps = { parts?: AbacusPart[]; geometry: Geometry };
 export function PartLabels({ parts = [], geometry }: PartLabelsProps) {
   const backgroundColor = useTheme().colors.primary;
   const height = getLabelHeight(geometry) * HEIGHT_RATIO;
-  const lineStyle = { width: geometry.columnWidth, backgroundColor };
+  const tipSize = height * TIP_SIZE_RATIO;
+  const lineStyle = {
+    width: geometry.columnWidth,
+    height: height * LINE_WIDTH_RATIO,
+    backgroundColor,
+  };
 
   return parts.map(part => {
     const anchor = getAnchor(part, geometry);
     const position = {
       top: anchor.centerY - height / 2,
-      right: anchor.right - DOT_SIZE / 2,
+      right: anchor.right - tipSize / 2,
       height,
     };
-    const tipStyle = { height: anchor.height + DOT_SIZE, backgroundColor };
+    const tipStyle = {
+      width: tipSize,
+      height: anchor.height + tipSize,
+      backgroundColor,
+    };
     return (
       <View key={part} style={[styles.callout, position]}>
         <AbacusLabel
           text={PART_NAMES[part]}
           fontSize={height * FONT_SIZE_RATIO}
-          style={[styles.label, { height }]}
+          style={{ height, paddingHorizontal: height / 2 }}
         />
         <View style={[styles.line, lineStyle]} />
         <View style={[styles.tip, tipStyle]} />
@@ -79,7 +88,7 @@ export function PartLabels({ parts = [], geometry }: PartLabelsProps) {
 
 const styles = StyleSheet.create({
   callout: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
-  label: { paddingHorizontal: SPACING.gap },
-  line: { height: LINE_WIDTH, marginHorizontal: -1 },
-  tip: { width: DOT_SIZE, borderRadius: RADIUS.pill },
+
+  line: { marginHorizontal: -1 },
+  tip: { borderRadius: RADIUS.pill },
 });

@@ -29,7 +29,10 @@ export function SectionButton({
   onPress,
 }: SectionButtonProps) {
   const { colors } = useTheme();
-  const padding = getCardPadding(useLayout());
+  const layout = useLayout();
+  const padding = getCardPadding(layout);
+  // All five sections then fit the height of a phone in landscape.
+  const isDense = layout.isCompact && layout.isLandscape;
   const lessons = listSectionLessons(sectionId);
   const doneCount = countDoneAmong(
     lessons,
@@ -43,7 +46,7 @@ export function SectionButton({
       accessibilityHint={`${doneCount} of ${lessons.length} lessons done`}
       aria-expanded={isExpanded}
       onPress={onPress}
-      style={[styles.button, { padding }]}
+      style={[styles.button, { padding }, isDense && styles.dense]}
     >
       <LessonCountRow
         {...SECTION_APPEARANCE[sectionId]}
@@ -59,4 +62,5 @@ export function SectionButton({
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, justifyContent: 'center', paddingRight: 6 },
+  dense: { paddingVertical: 3 },
 });

@@ -120,7 +120,7 @@ export const ADD_FIVE_COMPLEMENT_LESSONS: Lesson[] = [
       {
         kind: 'exercise',
         operands: [4, 2],
-        text: 'Add 5. How much is that too many?',
+        text: 'Adding 5 is too much. How many must you give back?',
       },
       {
         kind: 'exercise',

@@ -4,7 +4,7 @@ export const COMBINED_LESSONS: Lesson[] = [
   {
     id: 'add-combined',
     sectionId: 'add',
-    title: 'Five and ten together: adding',
+    title: 'Five and ten together: plus',
     summary: 'Raise the part above 5, send the heaven bead up, and carry 1.',
     practice: {
       skill: 'addCombined',
@@ -33,7 +33,7 @@ export const COMBINED_LESSONS: Lesson[] = [
       {
         kind: 'explanation',
         heading: 'A short cut',
-        text: 'You raised 2, and 7 is 5 and **2**. It always works: raise the part above 5, send the heaven bead up, and carry.',
+        text: 'You raised 2, and 7 is 5 and **2**. Whenever you need both friends, raise the part above 5, send the heaven bead up, and carry.',
         value: 13,
       },
       {
@@ -70,7 +70,7 @@ export const COMBINED_LESSONS: Lesson[] = [
   {
     id: 'sub-combined',
     sectionId: 'sub',
-    title: 'Five and ten together: taking',
+    title: 'Five and ten together: minus',
     summary: 'Borrow 1, lower the heaven bead, and lower the part above 5.',
     practice: { skill: 'subCombined', shapes: [[2, 1]], problemCount: 10 },
     parts: [
@@ -114,7 +114,7 @@ export const COMBINED_LESSONS: Lesson[] = [
       {
         kind: 'exercise',
         operands: [43, 17],
-        text: 'After this, you can take any digit from any rod.',
+        text: 'Start with the tens digit, then use the short cut for the 7.',
       },
     ],
   },

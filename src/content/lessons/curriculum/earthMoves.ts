@@ -26,7 +26,7 @@ export const EARTH_MOVE_LESSONS: Lesson[] = [
         operands: [6, 2],
         texts: [
           'This one starts higher. Pinch **6** to the bar.',
-          'Three earth beads are still free, so there is room for **2**. The heaven bead stays just where it is.',
+          'Three earth beads are still **free**, away from the bar, so there is room for **2**. The heaven bead stays just where it is.',
         ],
       },
       {
@@ -70,7 +70,7 @@ export const EARTH_MOVE_LESSONS: Lesson[] = [
         operands: [4, 3],
         texts: [
           'Begin with the number that you are taking from. Set **4**.',
-          'Take away **3**: put your index finger on the third bead from the bottom, and lower all three together.',
+          'Take away **3**: lower the bead with the arrow, using your index finger. The two under it go down as well.',
         ],
       },
       {

@@ -10,7 +10,7 @@ export const SHORT_MULTIPLICATION_LESSONS: Lesson[] = [
     parts: [
       {
         kind: 'explanation',
-        heading: 'Team work',
+        heading: 'Teamwork',
         text: 'To multiply, you supply the times tables and the beads add up the results, called **products**. The soroban starts clear: only the answer goes on it.',
       },
       {

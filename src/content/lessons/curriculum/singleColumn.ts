@@ -25,8 +25,8 @@ export const SINGLE_COLUMN_LESSONS: Lesson[] = [
         text: ({ moveStyle }) =>
           `A bead counts only when it is pushed to the bar. On the far right is the **ones rod**. ${
             moveStyle === 'drag'
-              ? 'Slide the bead with the arrow up'
-              : 'Tap the bead with the arrow'
+              ? 'Slide the marked bead up'
+              : 'Tap the marked bead'
           }, using your thumb.`,
         value: 1,
       },

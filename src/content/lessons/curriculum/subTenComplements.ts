@@ -100,10 +100,14 @@ export const SUB_TEN_COMPLEMENT_LESSONS: Lesson[] = [
         operands: [11, 3],
         texts: [
           'Set **11**. With no heaven bead at the bar, a friend of five can’t help.',
-          'So borrow, and add 3’s friend of ten, **7**. One pinch puts it on the rod.',
+          'Borrow the ten, and add 3’s friend of ten, **7**. One pinch puts it on the rod.',
         ],
       },
-      { kind: 'example', operands: [40, 1] },
+      {
+        kind: 'example',
+        operands: [40, 1],
+        texts: ['Set **40**, and leave the ones rod empty.'],
+      },
       { kind: 'exercise', operands: [12, 4], text: 'Borrow, then pinch.' },
       {
         kind: 'exercise',
