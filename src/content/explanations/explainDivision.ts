@@ -57,7 +57,7 @@ export function explainQuotientDigit(
   // A one-digit divisor gives the exact quotient digit, not an estimate.
   if (divisor === estimateDivisor) {
     return {
-      heading: `How many ${divisor}s in ${estimateDividend}?`,
+      heading: `${divisor} into ${estimateDividend}`,
       text: `${position} As ${estimate}, set ${target}.`,
     };
   }

@@ -57,7 +57,7 @@ test.each([
   ['sub', [12, 7], 1, 'Five and ten together', 'add 7’s friend **3** (+5 −2)'],
   ['mul', [34, 57], 0, '5 × 3 = 15', 'really 50 × 30 = **1,500**'],
   ['mul', [34, 0], 0, 'Times 0', 'stays clear'],
-  ['div', [8, 2], 1, 'How many 2s in 8?', '**two** rods to the left'],
+  ['div', [8, 2], 1, '2 into 8', '**two** rods to the left'],
   ['div', [153, 17], 1, 'Try 9', '1 goes into 15 over nine times'],
   [
     'div',

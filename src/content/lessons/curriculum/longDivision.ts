@@ -28,7 +28,8 @@ export const LONG_DIVISION_LESSONS: Lesson[] = [
           'Set **96**. With a longer divisor, the mark for the answer sits one rod further left.',
           'Compare two digits now: 32 fits into 96, so go **two** rods left of the 9. To guess, use 9 ÷ 3. Try **3**.',
           'Multiply your guess by the divisor’s first digit. Take “**zero nine**” away, starting just right of the answer.',
-          'Now its second digit, one rod further right: “**zero six**”. Nothing remains, so the guess was right.',
+          'Now its second digit, one rod further right: “**zero six**”. That uses up the remainder exactly.',
+          'Nothing remains, so the guess was right: the answer is **3**. It ends on the thousands rod now.',
         ],
       },
       {
@@ -82,6 +83,7 @@ export const LONG_DIVISION_LESSONS: Lesson[] = [
           'Next comes 7 × 7 = **49**, but only **12** remains. So 7 was too big. Lower it to **6**.',
           'You took away seven 3s, and now you need only six. Put one **3** back on the tens rod, where that product ended.',
           'Go on with the new guess and the digit that you haven’t used yet. Six 7s are **42**: just what remains.',
+          'The mended guess is the answer: **6**. You never had to clear the beads.',
         ],
       },
       {
@@ -92,8 +94,9 @@ export const LONG_DIVISION_LESSONS: Lesson[] = [
           '27 fits into 81, so go two rods left. 8 ÷ 2 suggests **4**.',
           'Take away “**zero eight**”.',
           '4 × 7 is 28, and only 1 remains. Lower the guess to **3**.',
-          'You took one 2 too many. Add **2** back on the tens rod.',
+          'You took the 2 once too often. Add **2** back on the tens rod.',
           'Finish with 3 × 7: take away **21**.',
+          'The answer is **3**. Lower, add back, go on: mending is always those three things.',
         ],
       },
       {
@@ -132,8 +135,9 @@ export const LONG_DIVISION_LESSONS: Lesson[] = [
         texts: [
           'Set **153**. Here is the sign to look for: both numbers start with the same digit, yet 17 doesn’t fit into 15.',
           'It doesn’t fit, so go one rod left. No need to work out a guess: pinch **9**.',
-          'Take away “**zero nine**”. The 9 comes from the tens rod, which has to borrow from the hundreds.',
+          'Take away “**zero nine**”. The 9 comes off the tens rod, so you will need to borrow.',
           'Nine 7s are **63**, and that is exactly what remains.',
+          'The answer is **9**. This time the first try was right.',
         ],
       },
       {
@@ -189,6 +193,7 @@ export const LONG_DIVISION_LESSONS: Lesson[] = [
           'First product: “**zero six**”, starting just right of the answer.',
           'Second product, one rod along: “**zero three**”.',
           'Third product, one more rod along: “**zero nine**”.',
+          'All three products fitted, so the answer is **3**.',
         ],
       },
       {

@@ -92,7 +92,7 @@ export const SHORT_DIVISION_LESSONS: Lesson[] = [
         operands: [8, 2],
         texts: [
           'Set **8** on the ones rod.',
-          '2 fits into 8 four times. Skip a rod, and set **4** two rods to the left of the 8.',
+          '2 fits into 8 four times. Skip a rod: the **4** goes two rods to the left of the 8.',
           'Take away “**zero eight**”, starting just right of the answer: nothing from the tens rod, 8 from the ones.',
           'The answer is **4**. It ends on the same rod as in the last lesson, which is just what the gap was for.',
         ],
@@ -102,7 +102,7 @@ export const SHORT_DIVISION_LESSONS: Lesson[] = [
         operands: [72, 3],
         texts: [
           'Set **72**. This answer will have two digits, and you find them one at a time.',
-          '3 fits into 7 twice. It fits, so set **2** two rods to the left of the 7.',
+          '3 fits into 7 twice. It fits, so the **2** goes two rods to the left of the 7.',
           'Two 3s are “**zero six**”. Take the 6 from the 7.',
           '12 remains, so go again. 3 doesn’t fit into 1, so this digit goes just **one** rod left. Set **4**.',
         ],
@@ -137,12 +137,14 @@ export const SHORT_DIVISION_LESSONS: Lesson[] = [
         kind: 'example',
         operands: [372, 3],
         texts: [
-          'Set **372**.',
+          'Set **372**. You will share out its hundreds, then its tens, then its ones.',
           null,
           null,
-          '72 remains, and 3 fits into 7 twice. Set **2** two rods to the left of the 7.',
+          '72 remains, and 3 fits into 7 twice. The **2** goes two rods to the left of the 7.',
           null,
           'Only 12 remains, which is exactly four 3s. Set **4** beside the 2.',
+          null,
+          'Three turns gave three digits, and nothing remains. The answer is **124**.',
         ],
       },
       {
