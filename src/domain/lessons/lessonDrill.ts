@@ -13,7 +13,7 @@ import { createLessonProblem } from './lessonProblem';
 import { listRequiredSkills, type Skill } from './skills';
 import type { Lesson } from './types';
 
-/** The rarest skill occurs in about 1 candidate of 25. */
+/** Bounds the time of a drill. The tests show that every lesson fills its drill within it. */
 const MAX_ATTEMPT_COUNT = 1500;
 const MIN_FACTOR = 2;
 

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { formatCount } from '../../content/formatCount';
 import { MODE_NAMES } from '../../content/sessionText';
 import { SESSION_MODES } from '../../domain/sessions/setup';
+import { useLayout } from '../../hooks/useLayout';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { selectEarnedBadgeCount } from '../../store/badgesSlice';
 import { selectHighestBest } from '../../store/bestSlice';
@@ -20,7 +21,9 @@ import { TutorialsCard } from './TutorialsCard';
 
 export function HomeScreen() {
   const navigation = useStackNavigation();
+  const { isLandscape } = useLayout();
   const { hasTwoColumns } = useColumnMetrics();
+  const isWide = hasTwoColumns && isLandscape;
   const badgeCount = useAppSelector(selectEarnedBadgeCount);
   const bestCount = useAppSelector(selectHighestBest)?.solvedCount;
   const modeCaptions = {
@@ -58,7 +61,7 @@ export function HomeScreen() {
         </>
       }
     >
-      {hasTwoColumns ? (
+      {isWide ? (
         <Grid columnCount={2}>
           <TutorialsCard />
           <ProgressLinkCard />
@@ -66,7 +69,7 @@ export function HomeScreen() {
       ) : (
         <TutorialsCard />
       )}
-      <Grid columnCount={hasTwoColumns ? 4 : 2}>
+      <Grid columnCount={isWide ? 4 : 2}>
         <ModeCard
           testID="home-card-freeform"
           icon="abacus"
@@ -86,7 +89,7 @@ export function HomeScreen() {
           />
         ))}
       </Grid>
-      {!hasTwoColumns && <ProgressLinkCard />}
+      {!isWide && <ProgressLinkCard />}
     </BannerScreen>
   );
 }

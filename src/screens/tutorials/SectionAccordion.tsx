@@ -18,7 +18,7 @@ export type SectionsProps = {
   finishedLesson?: Lesson;
 };
 
-/** The tutorial list of a narrow screen: each section expands in place. */
+/** The tutorial list in portrait: each section expands in place. */
 export function SectionAccordion({
   recommendedLesson,
   finishedLesson,

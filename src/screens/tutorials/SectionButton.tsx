@@ -15,6 +15,8 @@ import { useAppSelector } from '../../store/hooks';
 import { selectLessonProgress } from '../../store/lessonsSlice';
 import { SECTION_APPEARANCE } from './sectionAppearance';
 
+const DENSE_PADDING = 3;
+
 type SectionButtonProps = {
   sectionId: SectionId;
   isExpanded: boolean;
@@ -33,6 +35,7 @@ export function SectionButton({
   const padding = getCardPadding(layout);
   // All five sections then fit the height of a phone in landscape.
   const isDense = layout.isCompact && layout.isLandscape;
+  const paddingVertical = isDense ? DENSE_PADDING : padding;
   const lessons = listSectionLessons(sectionId);
   const doneCount = countDoneAmong(
     lessons,
@@ -46,7 +49,7 @@ export function SectionButton({
       accessibilityHint={`${doneCount} of ${lessons.length} lessons done`}
       aria-expanded={isExpanded}
       onPress={onPress}
-      style={[styles.button, { padding }, isDense && styles.dense]}
+      style={[styles.button, { paddingLeft: padding, paddingVertical }]}
     >
       <LessonCountRow
         {...SECTION_APPEARANCE[sectionId]}
@@ -62,5 +65,4 @@ export function SectionButton({
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, justifyContent: 'center', paddingRight: 6 },
-  dense: { paddingVertical: 3 },
 });

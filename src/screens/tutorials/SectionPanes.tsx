@@ -15,7 +15,7 @@ import { useRevealScroll } from './useRevealScroll';
 
 const PANE_PADDING = SPACING.gap / 2;
 
-/** The tutorial list of a wide screen: the sections, and the lessons of one beside them. */
+/** The tutorial list in landscape: the sections, and the lessons of one beside them. */
 export function SectionPanes({
   recommendedLesson,
   finishedLesson,

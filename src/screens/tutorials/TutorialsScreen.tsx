@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useColumnMetrics } from '../../components/ResponsiveColumns';
 import { getLesson, LESSONS } from '../../content/lessons/lessons';
 import { findRecommendedLesson } from '../../domain/lessons/lessonStatus';
+import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../store/hooks';
 import { selectLessonProgress } from '../../store/lessonsSlice';
 import { CompletionDialog, type LessonCompletion } from './CompletionDialog';
@@ -18,9 +19,10 @@ export function TutorialsScreen({ route }: StaticScreenProps<TutorialsParams>) {
   const progressById = useAppSelector(selectLessonProgress);
   const recommendedLesson = findRecommendedLesson(LESSONS, progressById);
   const finishedLesson = completion && getLesson(completion.lessonId);
-  const Sections = useColumnMetrics().hasTwoColumns
-    ? SectionPanes
-    : SectionAccordion;
+  const { isLandscape } = useLayout();
+  const { hasTwoColumns } = useColumnMetrics();
+  const Sections =
+    hasTwoColumns && isLandscape ? SectionPanes : SectionAccordion;
 
   return (
     <>
