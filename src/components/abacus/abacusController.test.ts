@@ -48,3 +48,12 @@ test('a column that subscribes late receives the reset that it missed', () => {
   controller.subscribeToReset(0, listener);
   expect(listener).toHaveBeenCalledWith(expect.objectContaining({ value: 12 }));
 });
+
+test('cancelling the touches reports that no finger is down', () => {
+  const controller = createAbacusController(0);
+  const listener = jest.fn();
+  controller.reportColumn(createReport({ digit: 3, isTouched: true }));
+  controller.subscribeToInput(listener);
+  controller.cancelTouches();
+  expect(listener).toHaveBeenCalledWith({ value: 3, isTouched: false });
+});

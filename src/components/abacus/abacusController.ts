@@ -74,6 +74,7 @@ export function createAbacusController(initialValue: number) {
     cancelTouches() {
       if (touchedColumns.size > 0) {
         setValue(value);
+        emitInput();
       }
     },
 

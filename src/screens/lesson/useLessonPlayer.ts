@@ -42,7 +42,10 @@ function getTimedEvent({ phase, isOnTarget }: PlayerState) {
 }
 
 /** Saves each change of step. At the end, saves the lesson and opens the list. */
-function useSavedProgress(lessonId: string, { stepIndex, phase }: PlayerState) {
+function useSavedProgress(
+  lessonId: string,
+  { steps, stepIndex, phase }: PlayerState,
+) {
   const appDispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const progress = useAppSelector(selectLessonProgress)[lessonId];
@@ -57,7 +60,15 @@ function useSavedProgress(lessonId: string, { stepIndex, phase }: PlayerState) {
     }
   });
 
+  // Closing while the last step's check is shown still finishes the lesson.
+  const saveOnClose = useEffectEvent(() => {
+    if (phase === 'passed' && stepIndex === steps.length - 1) {
+      appDispatch(finishLesson(lessonId));
+    }
+  });
+
   useEffect(() => saveProgress(), [stepIndex, isFinished]);
+  useEffect(() => () => saveOnClose(), []);
 }
 
 export function useLessonPlayer(lesson: Lesson) {
