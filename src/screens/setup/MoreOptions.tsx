@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { LinkCard } from '../../components/LinkCard';
+import { ResponsiveColumns } from '../../components/ResponsiveColumns';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
@@ -12,7 +13,6 @@ import {
 import {
   hasOperandCountChoice,
   isFlashed,
-  isReadingDrill,
 } from '../../domain/sessions/setupRules';
 import { SPACING } from '../../theme/tokens';
 import type { SetupFormProps } from './ChoiceCard';
@@ -53,34 +53,72 @@ function ExpertSpeedsCard({ setup, onChange }: SetupFormProps) {
   );
 }
 
+function OptionCards(props: SetupFormProps) {
+  const { mode, setup } = props;
+  const isSum = hasOperandCountChoice(mode, setup);
+  const techniqueCard = isSum ? (
+    <TechniqueCard {...props} />
+  ) : (
+    <Card>
+      <Text preset="bodySmall" color="mutedText">
+        More numbers and technique drills are for sums with + or −.
+      </Text>
+    </Card>
+  );
+
+  if (mode === 'relax') {
+    return isSum ? (
+      <ResponsiveColumns
+        first={<OperandCountCard {...props} />}
+        second={techniqueCard}
+      />
+    ) : (
+      techniqueCard
+    );
+  }
+  return (
+    <ResponsiveColumns
+      first={
+        <>
+          <VariantCard
+            {...props}
+            title="First steps"
+            variants={INTRODUCTORY_VARIANTS}
+            advice="Take these in order, then go on to **Hidden beads** and **Flash**."
+          />
+          {isFlashed(mode, setup) && <ExpertSpeedsCard {...props} />}
+        </>
+      }
+      second={techniqueCard}
+    />
+  );
+}
+
 type MoreOptionsProps = SetupFormProps & {
-  /** Called with the section, once it is laid out after the user expands it. */
-  onExpand: (section: View) => void;
+  /** Called with the section's top, once it is laid out after the user expands it. */
+  onExpand: (top: number) => void;
 };
 
 /** The drills of Relax and Anzan. It starts expanded if one of them is in effect. */
 export function MoreOptions({ onExpand, ...props }: MoreOptionsProps) {
-  const { mode, setup } = props;
   const [isExpanded, setIsExpanded] = useState(() => isAnyOptionChosen(props));
-  const sectionRef = useRef<View>(null);
   const isExpanding = useRef(false);
-  const isAnzan = mode === 'anzan';
-  const isSum = hasOperandCountChoice(mode, setup);
+  const isAnzan = props.mode === 'anzan';
 
   function toggleSection() {
     isExpanding.current = !isExpanded;
     setIsExpanded(!isExpanded);
   }
 
-  function handleLayout() {
-    if (isExpanding.current && sectionRef.current) {
+  function handleLayout({ nativeEvent }: LayoutChangeEvent) {
+    if (isExpanding.current) {
       isExpanding.current = false;
-      onExpand(sectionRef.current);
+      onExpand(nativeEvent.layout.y);
     }
   }
 
   return (
-    <View ref={sectionRef} onLayout={handleLayout} style={styles.section}>
+    <View onLayout={handleLayout} style={styles.section}>
       <LinkCard
         icon="tune-variant"
         accent="indigo"
@@ -94,28 +132,7 @@ export function MoreOptions({ onExpand, ...props }: MoreOptionsProps) {
         isExpanded={isExpanded}
         onPress={toggleSection}
       />
-      {isExpanded && (
-        <>
-          {isAnzan && (
-            <VariantCard
-              {...props}
-              title="First steps"
-              variants={INTRODUCTORY_VARIANTS}
-              advice="Take these in order, then go on to **Hidden beads** and **Flash**."
-            />
-          )}
-          {isSum && !isAnzan && <OperandCountCard {...props} />}
-          {isSum && <TechniqueCard {...props} />}
-          {!isSum && !isReadingDrill(mode, setup) && (
-            <Card>
-              <Text preset="bodySmall" color="mutedText">
-                Choose + or − to add more numbers or to drill one technique.
-              </Text>
-            </Card>
-          )}
-          {isFlashed(mode, setup) && <ExpertSpeedsCard {...props} />}
-        </>
-      )}
+      {isExpanded && <OptionCards {...props} />}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
-import { type ScrollView, View } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { MistakesCard } from '../../components/MistakesCard';
@@ -28,7 +28,6 @@ export function SetupScreen({
   const navigation = useStackNavigation();
   const dispatch = useAppDispatch();
   const scrollRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
   const isMotionReduced = useReducedMotion();
   const storedSetup = useAppSelector(state => selectSetup(state, mode));
   const setup = useMemo(
@@ -42,14 +41,6 @@ export function SetupScreen({
       dispatch(saveSetup({ mode, setup: { ...storedSetup, ...changes } })),
   };
 
-  function scrollToSection(section: View) {
-    if (contentRef.current) {
-      section.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y, animated: !isMotionReduced }),
-      );
-    }
-  }
-
   function startSession() {
     navigation.navigate('Session', {
       plan: { mode, setup, origin: { kind: 'setup' } },
@@ -62,35 +53,37 @@ export function SetupScreen({
       header={<TitleHeader title={MODE_NAMES[mode]} />}
       footer={<Button label="Start" onPress={startSession} />}
     >
-      <View ref={contentRef} collapsable={false}>
-        <ResponsiveColumns
-          first={
-            <>
-              <SampleCard mode={mode} setup={setup} />
-              {mode === 'anzan' && (
-                <VariantCard
-                  {...form}
-                  title="Variant"
-                  variants={['flash', 'hiddenBeads']}
-                  advice="New to anzan? Begin with **Read the beads**, under More options."
-                />
-              )}
-              <ProblemChoices {...form} />
-            </>
-          }
-          second={
-            <>
-              <LengthChoices {...form} />
-              {mode === 'challenge' ? (
-                <BestCard setup={setup} />
-              ) : (
-                <MoreOptions {...form} onExpand={scrollToSection} />
-              )}
-              {mode === 'relax' && <MistakesCard />}
-            </>
+      <ResponsiveColumns
+        first={
+          <>
+            <SampleCard mode={mode} setup={setup} />
+            {mode === 'anzan' && (
+              <VariantCard
+                {...form}
+                title="Variant"
+                variants={['flash', 'hiddenBeads']}
+                advice="New to anzan? Begin with **Read the beads**, under More options."
+              />
+            )}
+            <ProblemChoices {...form} />
+          </>
+        }
+        second={
+          <>
+            <LengthChoices {...form} />
+            {mode === 'challenge' && <BestCard setup={setup} />}
+            {mode === 'relax' && <MistakesCard />}
+          </>
+        }
+      />
+      {mode !== 'challenge' && (
+        <MoreOptions
+          {...form}
+          onExpand={y =>
+            scrollRef.current?.scrollTo({ y, animated: !isMotionReduced })
           }
         />
-      </View>
+      )}
     </ScrollScreen>
   );
 }
