@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -12,7 +13,11 @@ import { THEMES } from '../theme/themes';
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const layout = useMemo(() => createLayout(frame, insets), [frame, insets]);
+  const { fontScale } = useWindowDimensions();
+  const layout = useMemo(
+    () => createLayout(frame, insets, fontScale),
+    [frame, insets, fontScale],
+  );
   return (
     <ThemeContext value={THEMES[useSetting('themeId')]}>
       <LayoutContext value={layout}>{children}</LayoutContext>

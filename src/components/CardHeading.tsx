@@ -15,7 +15,7 @@ export function CardHeading({
   preset = 'title',
 }: CardHeadingProps) {
   return (
-    <View accessible style={styles.row}>
+    <View style={styles.row}>
       <Text
         preset={preset}
         color={preset === 'label' ? 'mutedText' : 'text'}

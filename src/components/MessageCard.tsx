@@ -33,7 +33,8 @@ export function MessageCard({
     padding: isCompact ? SPACING.gutter : SPACING.lg,
   };
   return (
-    <Card style={[styles.card, cardStyle]}>
+    // A flattened card would be painted over a child with a negative zIndex.
+    <Card collapsable={false} style={[styles.card, cardStyle]}>
       <View style={styles.heading}>
         <IconTile
           icon={icon}

@@ -30,7 +30,6 @@ export function Numeral({ size, style, ...textProps }: NumeralProps) {
     <Text
       preset="heading"
       isCentered
-      allowFontScaling={false}
       numberOfLines={1}
       style={[{ fontSize: size, lineHeight }, style]}
       {...textProps}

@@ -7,6 +7,9 @@ import { useTheme } from '../hooks/useTheme';
 import type { ColorRole } from '../theme/palettes';
 import { fitFontSize, Numeral } from './Numeral';
 
+/** A longer problem takes several lines, for which an abacus screen has no room. */
+export const MAX_INLINE_OPERAND_COUNT = 3;
+
 /** A problem that would be smaller than this wraps onto further lines. */
 const MIN_FONT_SIZE = 18;
 

@@ -35,7 +35,7 @@ export function ProgressHeader({
       <Text
         preset="strong"
         color={isOnStage ? 'onStage' : 'text'}
-        maxFontSizeMultiplier={1.5}
+        maxScale={1.5}
         aria-label={`${itemName} ${itemIndex + 1} of ${itemCount}`}
       >
         {`${itemIndex + 1} / ${itemCount}`}

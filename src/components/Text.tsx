@@ -16,29 +16,36 @@ export type TextProps = NativeTextProps & {
   preset?: TextPreset;
   color?: ColorRole;
   isCentered?: boolean;
+  /** Overrides the preset's limit on the system's text scale. */
+  maxScale?: number;
 };
 
+/**
+ * Applies the system's text scale itself: Android's `maxFontSizeMultiplier`
+ * limits the font size but not the line height.
+ */
 export function Text({
   preset = 'body',
   color = 'text',
   isCentered = false,
+  maxScale = TEXT_PRESETS[preset].maxScale,
   style,
   ...nativeProps
 }: TextProps) {
   const { colors } = useTheme();
-  const { scale } = useLayout();
-  const { fontFamily, fontSize, maxScale } = TEXT_PRESETS[preset];
+  const { scale, fontScale } = useLayout();
+  const { fontFamily, fontSize: baseSize } = TEXT_PRESETS[preset];
+  const fontSize = baseSize * scale * Math.min(fontScale, maxScale);
+  // iOS cannot shrink a fixed line height, and falls back to a 4 pt font.
+  const lineHeight = nativeProps.adjustsFontSizeToFit
+    ? undefined
+    : Math.ceil(fontSize * LINE_HEIGHT_RATIO);
 
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
+      allowFontScaling={false}
       style={[
-        {
-          fontFamily,
-          fontSize: fontSize * scale,
-          lineHeight: Math.ceil(fontSize * scale * LINE_HEIGHT_RATIO),
-          color: colors[color],
-        },
+        { fontFamily, fontSize, lineHeight, color: colors[color] },
         preset === 'label' && styles.label,
         isCentered && styles.centered,
         style,

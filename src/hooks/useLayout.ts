@@ -13,6 +13,8 @@ export type Layout = {
   isCompact: boolean;
   /** The factor applied to text and controls, for viewing from a distance. */
   scale: number;
+  /** The system's text scale; 1 is the default. */
+  fontScale: number;
   /** The gap between the header, the content and the controls. */
   spacing: number;
   /** The gap below the controls. A home bar's inset already provides most of it. */
@@ -26,6 +28,7 @@ const TABLET_SCALE = 1.25;
 export function createLayout(
   frame: { width: number; height: number },
   insets: EdgeInsets,
+  fontScale: number,
 ): Layout {
   const height = frame.height - insets.top - insets.bottom;
   const isTablet = Math.min(frame.width, frame.height) >= TABLET_MIN_SIDE;
@@ -39,6 +42,7 @@ export function createLayout(
     isTablet,
     isCompact,
     scale: isTablet ? TABLET_SCALE : 1,
+    fontScale,
     spacing,
     bottomSpacing: Math.max(SPACING.xs, spacing - insets.bottom),
   };

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withSpring,
@@ -17,6 +17,8 @@ const TABS = [
   { name: 'Settings', icon: 'cog', testID: 'tab-settings' },
 ] as const;
 
+// VoiceOver has no trait for the 'tab' role.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const SPRING = { duration: 280, dampingRatio: 0.5 };
 
 type TabProps = {
@@ -40,7 +42,7 @@ function Tab({ name, icon, testID, isSelected, onPress }: TabProps) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={name}
       testID={testID}
       aria-selected={isSelected}
@@ -50,7 +52,7 @@ function Tab({ name, icon, testID, isSelected, onPress }: TabProps) {
       <Animated.View style={iconStyle}>
         <Icon name={icon} color={colors[color]} size={24} />
       </Animated.View>
-      <Text preset="captionStrong" color={color} maxFontSizeMultiplier={1.5}>
+      <Text preset="captionStrong" color={color} maxScale={1.5}>
         {name}
       </Text>
     </Touchable>

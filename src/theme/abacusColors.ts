@@ -78,7 +78,9 @@ export function deriveAbacusColors(base: AbacusBaseColors): AbacusColors {
     frameHighlight: tinycolor(frame).lighten(10).toHexString(),
     panel,
     rod,
-    beam: mixColors(panel, '#FFFFFF', 70),
+    beam: isPanelDark
+      ? mixColors(panel, '#E0E7FF', 88)
+      : mixColors(panel, '#FFFFFF', 70),
     beamEdge: frame,
     marker,
     onMarker: isPanelDark ? frame : '#FFFFFF',

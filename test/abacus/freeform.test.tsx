@@ -81,7 +81,7 @@ describe('with 2 decimal places', () => {
     await openFreeformWith(100);
     await chooseOptions('2 decimal places');
     expect(
-      screen.getByRole('slider', { name: 'Ones' }),
+      screen.getByRole('adjustable', { name: 'Ones' }),
     ).toHaveAccessibilityValue({ text: '1' });
   });
 

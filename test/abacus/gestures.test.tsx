@@ -22,7 +22,7 @@ async function openFreeform(settings = undefined) {
 }
 
 async function adjustColumn(name, actionName) {
-  fireEvent(screen.getByRole('slider', { name }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
   await advanceTime(20);
@@ -92,7 +92,7 @@ describe('with a screen reader', () => {
     await openFreeform();
     await setBeads(40);
     expect(
-      screen.getByRole('slider', { name: 'Tens' }),
+      screen.getByRole('adjustable', { name: 'Tens' }),
     ).toHaveAccessibilityValue({ text: '4' });
   });
 

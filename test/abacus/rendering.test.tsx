@@ -12,7 +12,7 @@ function countChangedProps(before, after) {
 }
 
 function getColumn(name) {
-  return screen.getByRole('slider', { name });
+  return screen.getByRole('adjustable', { name });
 }
 
 beforeEach(async () => {

@@ -13,7 +13,7 @@ import { dragBead, touchBead } from '../support/beads';
 test('acceptance 1: reading a value', async () => {
   await renderApp();
   await openCard('freeform');
-  expect(screen.getAllByRole('slider')).toHaveLength(9);
+  expect(screen.getAllByRole('adjustable')).toHaveLength(9);
   expect(readText('abacus-value')).toBe('0');
 
   await dragBead('bead-0-earth-2', -30);
@@ -28,7 +28,7 @@ test('acceptance 2: column count', async () => {
   await chooseOptions('7 columns');
   await openTab('home');
   await openCard('freeform');
-  const columnCount = screen.getAllByRole('slider').length;
+  const columnCount = screen.getAllByRole('adjustable').length;
 
   for (let columnIndex = 0; columnIndex < columnCount; columnIndex++) {
     await dragBead(`bead-${columnIndex}-heaven`, 30);

@@ -68,7 +68,7 @@ describe('the clock', () => {
       screen.getByTestId('problem-text'),
       getButton('Skip'),
       getButton('Pause'),
-      ...screen.getAllByRole('slider'),
+      ...screen.getAllByRole('adjustable'),
     ];
     // A re-render gives a host element a new props object.
     const previousProps = new Set(listElements().map(({ props }) => props));

@@ -36,7 +36,7 @@ async function renderSessionAfter(changeSettings) {
 test('7 columns gives a session 7 rods', async () => {
   await renderSessionAfter(() => chooseOptions('7 columns'));
 
-  expect(screen.getAllByRole('slider')).toHaveLength(7);
+  expect(screen.getAllByRole('adjustable')).toHaveLength(7);
 });
 
 test('Night switches the status bar of a session to light content', async () => {

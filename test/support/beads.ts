@@ -77,7 +77,7 @@ export async function swipeBeam() {
 
 /** Reads the value from the columns, as a screen reader does. */
 export function readBeads(): number {
-  const columns = screen.getAllByRole('slider');
+  const columns = screen.getAllByRole('adjustable');
   return Number(columns.map(column => column.props['aria-valuetext']).join(''));
 }
 

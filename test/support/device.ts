@@ -44,7 +44,7 @@ export function listAnnouncements(): string[] {
 
 /** Sets the columns with screen reader actions, which take no time. */
 export async function adjustBeads(value: number, startValue = 0) {
-  const columns = screen.getAllByRole('slider').reverse();
+  const columns = screen.getAllByRole('adjustable').reverse();
   columns.forEach((column, columnIndex) => {
     const getDigit = number => Math.floor(number / 10 ** columnIndex) % 10;
     const delta = getDigit(value) - getDigit(startValue);

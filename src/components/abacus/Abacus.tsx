@@ -108,7 +108,11 @@ export function Abacus({ maxWidth, maxHeight, ...options }: AbacusProps) {
             />
           )}
         </Svg>
-        <View style={[panelStyle, !isInteractive && styles.inert]}>
+        {/* Never flattened: each change of pointerEvents would reparent every bead. */}
+        <View
+          collapsable={false}
+          style={[panelStyle, !isInteractive && styles.inert]}
+        >
           {areColumnsMounted &&
             listColumnIndexes(columnCount).map(columnIndex => (
               <Column

@@ -45,7 +45,8 @@ function AdjustableColumn({
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" does not give the adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={name.charAt(0).toUpperCase() + name.slice(1)}
       aria-valuenow={isDigitHidden ? undefined : digit}
       aria-valuetext={isDigitHidden ? 'hidden' : String(digit)}

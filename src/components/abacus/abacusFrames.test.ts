@@ -13,7 +13,7 @@ const SIZES = [
 
 function computeFrames(width, height, isLeftHanded) {
   return computeAbacusFrames(
-    createLayout({ width, height }, INSETS),
+    createLayout({ width, height }, INSETS, 1),
     isLeftHanded,
   );
 }

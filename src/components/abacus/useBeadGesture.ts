@@ -10,6 +10,8 @@ import type { ColumnMotion } from './useColumnMotion';
 const DRAG_THRESHOLD = 4;
 /** The sideways drift, in dp, that still counts as a tap. */
 const MAX_TAP_DISTANCE = 14;
+/** Longer than the default, because young children press slowly. */
+const MAX_TAP_DURATION_MS = 1000;
 
 export type BeadGestureOptions = {
   beadIndex: number;
@@ -52,6 +54,8 @@ export function useBeadGesture({
   const tapGesture = useTapGesture({
     testID: `${testID}-tap`,
     maxDistance: MAX_TAP_DISTANCE,
+    maxDuration: MAX_TAP_DURATION_MS,
+    shouldCancelWhenOutside: false,
     cancelsJSResponder: false,
     onBegin: () => {
       dispatchEvent({ type: 'pressStart', beadIndex, togglesImmediately });

@@ -30,7 +30,7 @@ function getBarColor(accuracy: number): ColorRole {
 function AccuracyRow({ name, stat }: { name: string; stat: AccuracyStat }) {
   const { accuracy } = stat;
   return (
-    <View style={styles.row}>
+    <View accessible style={styles.row}>
       <CardHeading
         preset="strong"
         title={name}

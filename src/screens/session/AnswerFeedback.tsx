@@ -1,7 +1,10 @@
 import { usePromptWidth } from '../../components/abacus/AbacusLayout';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { ProblemText } from '../../components/ProblemText';
+import {
+  MAX_INLINE_OPERAND_COUNT,
+  ProblemText,
+} from '../../components/ProblemText';
 import { TextButton } from '../../components/TextButton';
 import { explainMistake } from '../../content/explanations/explainMistake';
 import { describeMiss } from '../../content/sessionText';
@@ -20,10 +23,7 @@ export function AnswerFeedback({ session, diagnosis }: AnswerFeedbackProps) {
   const promptWidth = usePromptWidth();
 
   const problemCard = (
-    <Card
-      key="problem"
-      style={{ paddingVertical: isCompact ? SPACING.xs : SPACING.sm }}
-    >
+    <Card style={{ paddingVertical: isCompact ? SPACING.xs : SPACING.sm }}>
       <ProblemText
         testID="problem-text"
         problem={problem}
@@ -35,7 +35,6 @@ export function AnswerFeedback({ session, diagnosis }: AnswerFeedbackProps) {
   const notice =
     status === 'rejected' ? (
       <Notice
-        key="notice"
         tone="error"
         title={describeMiss(problem)}
         message={explainMistake(diagnosis, submittedValue)}
@@ -48,15 +47,16 @@ export function AnswerFeedback({ session, diagnosis }: AnswerFeedbackProps) {
       </Notice>
     ) : (
       <Notice
-        key="notice"
         tone="success"
         title={`Yes! It’s ${formatNumber(problem.answer)}`}
         message="Every rod matches the picture in your head."
       />
     );
 
-  // A column sum takes several lines, which would push the verdict out of view.
-  return problem.operands.length > 3
-    ? [notice, problemCard]
-    : [problemCard, notice];
+  return (
+    <>
+      {problem.operands.length <= MAX_INLINE_OPERAND_COUNT && problemCard}
+      {notice}
+    </>
+  );
 }

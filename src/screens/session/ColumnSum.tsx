@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -23,6 +24,7 @@ export function ColumnSum({ problem, accessories }: ColumnSumProps) {
   const { colors } = useTheme();
   const { isCompact, scale } = useLayout();
   const isLeftHanded = useSetting('isLeftHanded');
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef<ScrollView>(null);
   const [rowIndex, setRowIndex] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -36,9 +38,12 @@ export function ColumnSum({ problem, accessories }: ColumnSumProps) {
   useEffect(() => {
     if (viewportHeight > 0) {
       const y = (rowIndex + 0.5) * rowHeight - viewportHeight / 2;
-      scrollRef.current?.scrollTo({ y: Math.max(0, y) });
+      scrollRef.current?.scrollTo({
+        y: Math.max(0, y),
+        animated: !isMotionReduced,
+      });
     }
-  }, [rowIndex, rowHeight, viewportHeight]);
+  }, [rowIndex, rowHeight, viewportHeight, isMotionReduced]);
 
   return (
     <Card style={[styles.card, isLeftHanded && styles.mirrored]}>

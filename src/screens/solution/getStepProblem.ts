@@ -1,3 +1,4 @@
+import { MAX_INLINE_OPERAND_COUNT } from '../../components/ProblemText';
 import { listRunningTotals } from '../../domain/problems/formatProblem';
 import {
   createProblem,
@@ -5,8 +6,6 @@ import {
 } from '../../domain/problems/operands';
 import type { Problem } from '../../domain/problems/types';
 import type { OperandDigit } from '../../domain/solver/types';
-
-const MAX_INLINE_OPERAND_COUNT = 3;
 
 type StepProblem = {
   problem: Problem;

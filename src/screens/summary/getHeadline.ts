@@ -32,11 +32,11 @@ export function getHeadline(
 ): Headline {
   const { correctCount, totalCount } = countOutcomes(result);
   if (result.plan.mode === 'challenge') {
-    if (isNewBest) {
-      return createCelebration('New best!');
-    }
     const isTie =
       correctCount > 0 && correctCount === previousBest?.solvedCount;
+    if (isNewBest) {
+      return createCelebration(isTie ? 'New best, on accuracy!' : 'New best!');
+    }
     const title = isTie ? 'Level with your best' : 'Time’s up';
     return createHeadline(title, 'timer-outline', 'indigo');
   }

@@ -6,7 +6,7 @@ import {
 import { describeBeadPattern } from '../../../content/explanations/describeBeadPattern';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 
-/** Stays mounted while invisible, because mounting it would take more than a frame. */
+/** Stays mounted and unflattened while invisible, because drawing it takes more than a frame. */
 export function FlashedBeads({
   isVisible,
   ...patternProps
@@ -14,6 +14,7 @@ export function FlashedBeads({
   useAnnouncement(isVisible ? describeBeadPattern(patternProps.value) : null);
   return (
     <View
+      collapsable={false}
       testID={isVisible ? 'flash-beads' : undefined}
       style={[styles.pattern, !isVisible && styles.invisible]}
     >
