@@ -2,8 +2,7 @@ import fc from 'fast-check';
 import { createAbacusController } from '../../src/components/abacus/abacusController';
 import {
   createColumnState,
-  getBeadOffsets,
-  isColumnTouched,
+  createSnapshot,
   reduceColumn,
 } from '../../src/domain/abacus/columnState';
 import { getDigit } from '../../src/domain/abacus/digits';
@@ -63,10 +62,10 @@ function simulateSteps(steps) {
     } else {
       const { columnIndex } = step;
       const column = reduceColumn(columns[columnIndex], step, geometry);
-      const isTouched = isColumnTouched(column);
+      const isTouched = createSnapshot(column, geometry).isTouched;
       columns[columnIndex] = column;
       reports.push({ columnIndex, revision, digit: column.digit, isTouched });
-      frames.push(getBeadOffsets(column, geometry));
+      frames.push(createSnapshot(column, geometry).offsets);
     }
   }
 
@@ -78,7 +77,9 @@ function simulateSteps(steps) {
   );
   applyStep({ type: 'deliverToUi' });
   applyStep({ type: 'deliverToJs' });
-  const restOffsets = columns.map(column => getBeadOffsets(column, geometry));
+  const restOffsets = columns.map(
+    column => createSnapshot(column, geometry).offsets,
+  );
   return { frames, restOffsets, value: controller.getValue() };
 }
 

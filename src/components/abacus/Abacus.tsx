@@ -73,7 +73,7 @@ export function Abacus({ maxWidth, maxHeight, ...options }: AbacusProps) {
   const { width, height, frameWidth } = geometry;
   // Mounting every bead's handlers takes several times as long as the rest of
   // the screen. A picture of the beads lets the screen open in the meantime.
-  const areColumnsMounted = useDeferredValue(true, false);
+  const areHandlersMounted = useDeferredValue(true, false);
 
   // A drag is measured in screen coordinates, which a rotation invalidates.
   useEffect(
@@ -90,7 +90,7 @@ export function Abacus({ maxWidth, maxHeight, ...options }: AbacusProps) {
 
   return (
     <View style={{ width, height: height + digitRowHeight }}>
-      <View style={frameStyle}>
+      <View testID="abacus" style={frameStyle}>
         <Svg width={Math.ceil(width)} height={Math.ceil(height)}>
           <FrameShapes
             geometry={geometry}
@@ -100,7 +100,7 @@ export function Abacus({ maxWidth, maxHeight, ...options }: AbacusProps) {
             errorColumns={errorColumns}
             quotientColumnIndex={quotientColumnIndex}
           />
-          {!areColumnsMounted && visibility === 'visible' && (
+          {!areHandlersMounted && visibility === 'visible' && (
             <RestingBeads
               value={controller.getValue()}
               geometry={geometry}
@@ -113,7 +113,7 @@ export function Abacus({ maxWidth, maxHeight, ...options }: AbacusProps) {
           collapsable={false}
           style={[panelStyle, !isInteractive && styles.inert]}
         >
-          {areColumnsMounted &&
+          {areHandlersMounted &&
             listColumnIndexes(columnCount).map(columnIndex => (
               <Column
                 key={columnIndex}
@@ -130,7 +130,9 @@ export function Abacus({ maxWidth, maxHeight, ...options }: AbacusProps) {
                 }
               />
             ))}
-          <Beam geometry={geometry} onSwipe={onSwipeClear ?? clearAbacus} />
+          {areHandlersMounted && (
+            <Beam geometry={geometry} onSwipe={onSwipeClear ?? clearAbacus} />
+          )}
         </View>
         {renderOverlay && (
           <View style={[panelStyle, styles.inert]}>

@@ -6,13 +6,11 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { getRestOffsets } from '../../domain/abacus/beads';
 import {
   type ColumnEvent,
   createColumnState,
-  getBeadOffsets,
-  getContactDigit,
-  isColumnTouched,
+  createRestSnapshot,
+  createSnapshot,
   reduceColumn,
 } from '../../domain/abacus/columnState';
 import { getDigit } from '../../domain/abacus/digits';
@@ -51,62 +49,78 @@ export function useColumnMotion(
   const state = useSharedValue(createColumnState(initialDigit));
   const [initialRevision] = useState(controller.getRevision);
   const revision = useSharedValue(initialRevision);
-  const offsets = useSharedValue(getRestOffsets(initialDigit));
+  const initialSnapshot = createRestSnapshot(initialDigit);
+  const snapshot = useSharedValue(initialSnapshot);
+  const offsets = useSharedValue(initialSnapshot.offsets);
 
   useLayoutEffect(() => {
     function applyReset(reset: AbacusReset) {
       'worklet';
-      const previous = state.get();
+      const previous = snapshot.get();
       const digit = getDigit(reset.value, columnIndex);
       revision.set(reset.revision);
-      if (digit !== previous.digit || isColumnTouched(previous)) {
+      if (digit !== previous.digit || previous.isTouched) {
         const timing = { duration: reset.durationMs, easing: EASE_OUT };
+        const next = createRestSnapshot(digit);
         state.set(createColumnState(digit));
-        offsets.set(withTiming(getRestOffsets(digit), timing));
+        snapshot.set(next);
+        offsets.set(withTiming(next.offsets, timing));
       }
     }
     return controller.subscribeToReset(initialRevision, reset =>
       scheduleOnUI(applyReset, reset),
     );
-  }, [controller, columnIndex, initialRevision, state, revision, offsets]);
+  }, [
+    controller,
+    columnIndex,
+    initialRevision,
+    state,
+    snapshot,
+    revision,
+    offsets,
+  ]);
 
   const dispatchEvent = useCallback(
     (event: ColumnEvent) => {
       'worklet';
-      const previous = state.get();
-      const next = reduceColumn(previous, event, geometry);
-      state.set(next);
+      const previous = snapshot.get();
+      state.set(reduceColumn(state.get(), event, geometry));
+      const next = createSnapshot(state.get(), geometry);
+      snapshot.set(next);
 
-      const nextOffsets = getBeadOffsets(next, geometry);
-      if (!areOffsetsEqual(nextOffsets, getBeadOffsets(previous, geometry))) {
+      if (!areOffsetsEqual(next.offsets, previous.offsets)) {
         const timing = { duration: SNAP_DURATION_MS, easing: EASE_OUT };
         offsets.set(
           event.type === 'dragMove'
-            ? nextOffsets
-            : withTiming(nextOffsets, timing),
+            ? next.offsets
+            : withTiming(next.offsets, timing),
         );
       }
 
-      if (
-        getContactDigit(next, geometry) !== getContactDigit(previous, geometry)
-      ) {
+      if (next.contactDigit !== previous.contactDigit) {
         scheduleOnRN(playClick);
       }
 
-      const isTouched = isColumnTouched(next);
-      if (
-        next.digit !== previous.digit ||
-        isTouched !== isColumnTouched(previous)
-      ) {
+      const { digit, isTouched } = next;
+      if (digit !== previous.digit || isTouched !== previous.isTouched) {
         scheduleOnRN(reportColumn, {
           columnIndex,
           revision: revision.get(),
-          digit: next.digit,
+          digit,
           isTouched,
         });
       }
     },
-    [columnIndex, geometry, state, revision, offsets, playClick, reportColumn],
+    [
+      columnIndex,
+      geometry,
+      state,
+      snapshot,
+      revision,
+      offsets,
+      playClick,
+      reportColumn,
+    ],
   );
 
   return { offsets, dispatchEvent };

@@ -1,10 +1,5 @@
 import { getRestOffsets, getTouchMargins } from './beads';
-import {
-  createColumnState,
-  getBeadOffsets,
-  getContactDigit,
-  reduceColumn,
-} from './columnState';
+import { createColumnState, createSnapshot, reduceColumn } from './columnState';
 import { createGeometry } from './geometry';
 
 const geometry = createGeometry(378, 310, 9);
@@ -54,12 +49,16 @@ function getDigitAfterStroke(digit, beadIndex, distance) {
 describe('drag style', () => {
   test('a bead follows the finger and pushes the beads above it', () => {
     const state = applyEvents(0, startDrag(2), moveDrag(2, -travel / 2));
-    expect(getBeadOffsets(state, geometry)).toEqual([0, 0.5, 0.5, 1, 1]);
+    expect(createSnapshot(state, geometry).offsets).toEqual([
+      0, 0.5, 0.5, 1, 1,
+    ]);
   });
 
   test('a bead pushes the beads below it', () => {
     const state = applyEvents(4, startDrag(3), moveDrag(3, travel / 2));
-    expect(getBeadOffsets(state, geometry)).toEqual([0, 0, 0, 0.5, 0.5]);
+    expect(createSnapshot(state, geometry).offsets).toEqual([
+      0, 0, 0, 0.5, 0.5,
+    ]);
   });
 
   test('the digit does not change before the release', () => {
@@ -105,7 +104,7 @@ describe('drag style', () => {
 
   test('the impact precedes the release', () => {
     const state = applyEvents(0, startDrag(1), moveDrag(1, -travel));
-    expect(getContactDigit(state, geometry)).toBe(1);
+    expect(createSnapshot(state, geometry).contactDigit).toBe(1);
   });
 });
 
@@ -155,7 +154,9 @@ describe('two fingers on one column', () => {
       moveDrag(2, travel),
       moveDrag(3, -travel / 2),
     );
-    expect(getBeadOffsets(state, geometry)).toEqual([0, 0, 0.5, 0.5, 1]);
+    expect(createSnapshot(state, geometry).offsets).toEqual([
+      0, 0, 0.5, 0.5, 1,
+    ]);
   });
 
   test('cancelling one finger keeps the push of the other', () => {
@@ -167,7 +168,7 @@ describe('two fingers on one column', () => {
       moveDrag(2, -travel),
       cancelDrag(HEAVEN),
     );
-    expect(getBeadOffsets(state, geometry)).toEqual(getRestOffsets(2));
+    expect(createSnapshot(state, geometry).offsets).toEqual(getRestOffsets(2));
   });
 });
 

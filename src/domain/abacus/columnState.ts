@@ -46,18 +46,14 @@ function listPushes(drags: Drag[], geometry: Geometry): PartialPush[] {
   return drags.flatMap(drag => listDragPushes(drag, geometry));
 }
 
-function applyDrags(
+function applyLongPushes(
   digit: number,
-  drags: Drag[],
-  geometry: Geometry,
+  pushes: PartialPush[],
   minDistance: number,
 ): number {
   'worklet';
-  const pushes = listPushes(drags, geometry);
-  return applyPushes(
-    digit,
-    pushes.filter(push => push.distance >= minDistance),
-  );
+  const longPushes = pushes.filter(push => push.distance >= minDistance);
+  return longPushes.length === 0 ? digit : applyPushes(digit, longPushes);
 }
 
 /** An event of a finger that `state` does not track has no effect. */
@@ -91,7 +87,11 @@ export function reduceColumn(
         .map(drag => moveDrag(drag, event.absoluteY));
       return {
         ...state,
-        digit: applyDrags(digit, releasedDrags, geometry, COMMIT_DISTANCE),
+        digit: applyLongPushes(
+          digit,
+          listPushes(releasedDrags, geometry),
+          COMMIT_DISTANCE,
+        ),
         drags: otherDrags,
       };
     }
@@ -114,32 +114,40 @@ export function reduceColumn(
   }
 }
 
-/** Returns the position of each bead, from 0 (upper rest) to 1 (lower rest). */
-export function getBeadOffsets(
-  state: ColumnState,
-  geometry: Geometry,
-): number[] {
+/** What can be seen and heard of a `ColumnState`. */
+export type ColumnSnapshot = {
+  digit: number;
+  isTouched: boolean;
+  /** The position of each bead, from 0 (upper rest) to 1 (lower rest). */
+  offsets: number[];
+  /**
+   * The digit that counts only beads that have reached a rest position. It
+   * changes at each impact, which can precede the release.
+   */
+  contactDigit: number;
+};
+
+export function createRestSnapshot(digit: number): ColumnSnapshot {
   'worklet';
-  return listPushes(state.drags, geometry).reduce(
-    (offsets, push) =>
-      pushOffsets(offsets, push, Math.min(1, push.distance / geometry.travel)),
-    getRestOffsets(state.digit),
-  );
+  const offsets = getRestOffsets(digit);
+  return { digit, isTouched: false, offsets, contactDigit: digit };
 }
 
-/**
- * Returns the digit that counts only beads that have reached a rest position.
- * It changes at each impact, which can precede the release.
- */
-export function getContactDigit(
-  state: ColumnState,
+export function createSnapshot(
+  { digit, drags, presses }: ColumnState,
   geometry: Geometry,
-): number {
+): ColumnSnapshot {
   'worklet';
-  return applyDrags(state.digit, state.drags, geometry, geometry.travel);
-}
-
-export function isColumnTouched(state: ColumnState): boolean {
-  'worklet';
-  return state.drags.length + state.presses.length > 0;
+  const { travel } = geometry;
+  const pushes = listPushes(drags, geometry);
+  return {
+    digit,
+    isTouched: drags.length + presses.length > 0,
+    offsets: pushes.reduce(
+      (offsets, push) =>
+        pushOffsets(offsets, push, Math.min(1, push.distance / travel)),
+      getRestOffsets(digit),
+    ),
+    contactDigit: applyLongPushes(digit, pushes, travel),
+  };
 }
