@@ -18,7 +18,7 @@ export const ADD_TEN_COMPLEMENT_LESSONS: Lesson[] = [
       {
         kind: 'explanation',
         heading: 'When a rod is too small',
-        text: 'A rod stops at 9, so 9 more won’t fit on this one. Add **10** instead, as one bead on the next rod to the left, and give back the extra. That bead is called a **carry**.',
+        text: 'A rod stops at 9, so 9 more won’t fit with this 4. Add **10** instead, as one bead on the next rod to the left, and give back the extra. That bead is called a **carry**.',
         value: 4,
         highlightedColumns: [1, 0],
       },

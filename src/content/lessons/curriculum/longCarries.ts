@@ -42,7 +42,7 @@ export const LONG_CARRY_LESSONS: Lesson[] = [
       {
         kind: 'exercise',
         operands: [49, 1],
-        text: 'Nearly every bead moves, just to add 1.',
+        text: 'Every bead on both rods moves, just to add 1.',
       },
       {
         kind: 'exercise',

@@ -71,7 +71,7 @@ export const LONG_DIVISION_LESSONS: Lesson[] = [
       {
         kind: 'explanation',
         heading: 'Guesses can be mended',
-        text: 'A guess ignores the divisor’s second digit, so it is often too big. That is no mistake, and you needn’t start again. You **lower** the guess and **add back** what it took.',
+        text: 'A guess ignores the divisor’s second digit, so it is often too big. That is no mistake, and you needn’t start again. You **lower** the guess and **add back** the extra it took.',
       },
       {
         kind: 'example',

@@ -62,7 +62,7 @@ export const SHORT_MULTIPLICATION_LESSONS: Lesson[] = [
       {
         kind: 'exercise',
         operands: [9, 9],
-        text: 'The biggest product in the tables still fits on two rods.',
+        text: 'The biggest product of two digits still fits on two rods.',
       },
     ],
   },
