@@ -1,13 +1,13 @@
 import { subDays } from 'date-fns/subDays';
 import { LESSONS } from '../src/content/lessons/lessons';
-import { generateProblem } from '../src/domain/problems/generateProblem';
-import { OPERATIONS, type Problem } from '../src/domain/problems/types';
+import type { Problem } from '../src/domain/problems/types';
 import { formatLocalDate } from '../src/domain/progress/localDate';
 import {
   createRandom,
   pickItem,
   type RandomSource,
 } from '../src/domain/random';
+import { generateSetupProblem } from '../src/domain/sessions/problemSource';
 import type {
   ProblemRecord,
   SessionResult,
@@ -18,6 +18,7 @@ import {
   type SessionPlan,
   type SessionSetup,
 } from '../src/domain/sessions/setup';
+import { getTimeLimitMs } from '../src/domain/sessions/setupRules';
 import { listTechniques } from '../src/domain/solver/classifyProblem';
 import type { Store } from '../src/services/types';
 import { createAppStore } from '../src/store/createAppStore';
@@ -29,7 +30,7 @@ const SEED = 7;
 const DAY_COUNT = 24;
 const DONE_LESSON_COUNT = 10;
 /** The days without practice, counted back from today. */
-const REST_DAYS_AGO = [4, 13, 14, 20];
+const INACTIVE_DAYS_AGO = [4, 13, 14, 20];
 const SKIP_PROBABILITY = 0.03;
 const MISS_PROBABILITIES = {
   direct: 0.02,
@@ -68,7 +69,7 @@ const PLANS = [
 function simulateAnswer(
   problem: Problem,
   { mode, setup }: SessionPlan,
-  slowdown: number,
+  durationFactor: number,
   getRandom: RandomSource,
 ): ProblemRecord {
   const technique = listTechniques(problem).pop() ?? 'direct';
@@ -81,32 +82,24 @@ function simulateAnswer(
     outcome: isSkipped ? 'skipped' : 'correct',
     wrongValues: isMissed && !isSkipped ? [problem.answer + 10] : [],
     wasSolutionShown: false,
-    durationMs: Math.round(baseMs * slowdown * (0.7 + 0.6 * getRandom())),
+    durationMs: Math.round(baseMs * durationFactor * (0.7 + 0.6 * getRandom())),
   };
 }
 
 function simulateSession(
   plan: SessionPlan,
   finishDate: Date,
-  slowdown: number,
+  durationFactor: number,
   getRandom: RandomSource,
 ): SessionResult {
   const { mode, setup } = plan;
   const records: ProblemRecord[] = [];
   let elapsedMs = 0;
   while (mode === 'challenge' || records.length < setup.problemCount) {
-    const operation =
-      setup.operation === 'mixed'
-        ? pickItem(OPERATIONS, getRandom)
-        : setup.operation;
-    const { level, operandCount } = setup;
-    const problem = generateProblem(
-      { operation, level, operandCount, columnCount: 9 },
-      getRandom,
-    );
-    const record = simulateAnswer(problem, plan, slowdown, getRandom);
+    const problem = generateSetupProblem(mode, setup, 9, getRandom);
+    const record = simulateAnswer(problem, plan, durationFactor, getRandom);
     elapsedMs += record.durationMs;
-    if (mode === 'challenge' && elapsedMs > setup.durationSec * 1000) {
+    if (elapsedMs > getTimeLimitMs(mode, setup)) {
       break;
     }
     records.push(record);
@@ -140,11 +133,12 @@ export async function writeSampleProgress(store: Store, now: Date) {
   });
 
   for (let daysAgo = DAY_COUNT - 1; daysAgo >= 0; daysAgo--) {
-    const experience = 1 - daysAgo / DAY_COUNT;
-    const plans = PLANS.slice(0, Math.ceil(experience * PLANS.length)).slice(
-      -7,
-    );
-    const sessionCount = REST_DAYS_AGO.includes(daysAgo)
+    const elapsedFraction = 1 - daysAgo / DAY_COUNT;
+    const plans = PLANS.slice(
+      0,
+      Math.ceil(elapsedFraction * PLANS.length),
+    ).slice(-7);
+    const sessionCount = INACTIVE_DAYS_AGO.includes(daysAgo)
       ? 0
       : pickItem([1, 2, 2, 3], getRandom);
     for (let laterCount = sessionCount - 1; laterCount >= 0; laterCount--) {
@@ -152,7 +146,7 @@ export async function writeSampleProgress(store: Store, now: Date) {
       const result = simulateSession(
         pickItem(plans, getRandom),
         new Date(finishMs),
-        1.5 - 0.6 * experience,
+        1.5 - 0.6 * elapsedFraction,
         getRandom,
       );
       appStore.dispatch(finishSession(result));

@@ -1,5 +1,6 @@
 import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type { BadgeCondition } from '../domain/progress/badgeRules';
+import type { Accent } from '../theme/palettes';
 import { LESSONS } from './lessons/lessons';
 
 export type Badge = {
@@ -8,7 +9,7 @@ export type Badge = {
   title: string;
   conditionText: string;
   icon: MaterialDesignIconsIconName;
-  accent: 'indigo' | 'green' | 'amber' | 'red' | 'violet' | 'cyan' | 'pink';
+  accent: Accent;
   condition: BadgeCondition;
 };
 

@@ -47,3 +47,11 @@ export function pickItem<Item>(
   }
   return item;
 }
+
+/**
+ * Creates a source that is seeded from `getRandom`. Its values vary even if
+ * `getRandom` is constant, so that a retry loop on it can terminate.
+ */
+export function deriveRandom(getRandom: RandomSource): RandomSource {
+  return createRandom(pickInteger(0, 2 ** 31, getRandom));
+}

@@ -44,11 +44,20 @@ test('a first score is a new best', async () => {
   });
 });
 
-test('a first score of 0 is saved but is not a new best', async () => {
+test('a first score of 0 is saved', async () => {
   const { dispatch, getState } = await launchStore();
-  const awards = dispatch(finishSession(createChallengeResult(0)));
-  expect(awards.isNewBest).toBe(false);
+
+  dispatch(finishSession(createChallengeResult(0)));
+
   expect(selectBest(getState(), DEFAULT_SETUPS.challenge).solvedCount).toBe(0);
+});
+
+test('a first score of 0 is not a new best', async () => {
+  const { dispatch } = await launchStore();
+
+  const awards = dispatch(finishSession(createChallengeResult(0)));
+
+  expect(awards.isNewBest).toBe(false);
 });
 
 test('a Relax session sets no best', async () => {

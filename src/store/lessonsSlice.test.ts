@@ -1,8 +1,8 @@
 import { launchStore, NOW } from '../../test/storage/launchStore';
+import { countDoneLessons } from '../domain/progress/lessonProgress';
 import {
   finishLesson,
   saveLessonStep,
-  selectDoneLessonCount,
   selectLessonProgress,
 } from './lessonsSlice';
 
@@ -30,5 +30,5 @@ test('the done count has each finished lesson once', async () => {
   [saveStep, finishLesson('b'), finishLesson('b')].forEach(action =>
     dispatch(action),
   );
-  expect(selectDoneLessonCount(getState())).toBe(1);
+  expect(countDoneLessons(getState().progress)).toBe(1);
 });

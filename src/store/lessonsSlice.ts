@@ -1,8 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import {
-  countDoneLessons,
-  type LessonHistory,
-} from '../domain/progress/lessonProgress';
+import type { LessonHistory } from '../domain/progress/lessonProgress';
 import { formatLocalDate } from '../domain/progress/localDate';
 import type { AppThunk } from './appThunk';
 import { awardBadges } from './badgesSlice';
@@ -40,15 +37,11 @@ export const lessonsSlice = createSlice({
       }
     },
   },
-  selectors: {
-    selectLessonProgress: history => history.lessons,
-    selectDoneLessonCount: countDoneLessons,
-  },
+  selectors: { selectLessonProgress: history => history.lessons },
 });
 
 const { recordStep, recordFinish } = lessonsSlice.actions;
-export const { selectLessonProgress, selectDoneLessonCount } =
-  lessonsSlice.selectors;
+export const { selectLessonProgress } = lessonsSlice.selectors;
 
 export function saveLessonStep(position: LessonPosition): AppThunk {
   return (dispatch, _getState, { clock }) => {

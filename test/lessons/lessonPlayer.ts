@@ -34,11 +34,6 @@ export async function renderLessonStep(lessonId, stepIndex, options = {}) {
   return services;
 }
 
-export function readStepNumber(): number {
-  const label = screen.getByLabelText(/^Step \d+ of/).props['aria-label'];
-  return Number(label.split(' ')[1]);
-}
-
 /** Passes `step` and waits for the player to advance. */
 export async function passStep(step, setValue = adjustBeads) {
   if (step.kind === 'explanation') {

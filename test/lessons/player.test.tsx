@@ -11,6 +11,7 @@ import {
   openTab,
   pressButton,
   pressButtonImmediately,
+  readStepNumber,
   readText,
   renderApp,
   restartApp,
@@ -26,7 +27,6 @@ import {
   openLesson,
   passStep,
   playLesson,
-  readStepNumber,
   renderLessonStep,
 } from './lessonPlayer';
 
@@ -68,14 +68,22 @@ test('Restart step restores the start value', async () => {
   expect(readBeads()).toBe(4);
 });
 
-test('the target shows a check, and then the next step', async () => {
+test('the target shows a check', async () => {
+  await renderLessonStep(LESSON_ID, GUIDED_INDEX);
+
+  await setBeads(7);
+  await advanceTime(AUTO_CHECK_DELAY_MS);
+
+  expect(screen.getByText('4 + 3 = 7')).toBeOnTheScreen();
+});
+
+test('the next step opens on its start value after the check', async () => {
   await renderLessonStep(LESSON_ID, GUIDED_INDEX);
   await setBeads(7);
-
   await advanceTime(AUTO_CHECK_DELAY_MS);
-  expect(screen.getByText('4 + 3 = 7')).toBeOnTheScreen();
 
   await advanceTime(ADVANCE_DELAY_MS);
+
   expect(readStepNumber()).toBe(GUIDED_INDEX + 2);
   expect(readBeads()).toBe(0);
 });
@@ -116,7 +124,17 @@ test('Show me plays an exercise, then restores its start', async () => {
 
   expect(values).toEqual([6, 5, 1]);
   expect(listTargetBeads()).toEqual([]);
+});
+
+test('Show me does not pass the step', async () => {
+  await renderLessonStep(LESSON_ID, EXERCISE_INDEX);
+
+  await pressButton('Show me');
+  for (let moveCount = 0; moveCount < 3; moveCount++) {
+    await advanceTime(MOVE_INTERVAL_MS);
+  }
   await advanceTime(HINT_DELAY_MS);
+
   expect(getButton('Next')).toBeDisabled();
 });
 

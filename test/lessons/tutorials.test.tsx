@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { LESSONS } from '../../src/content/lessons/lessons';
 import { finishLesson } from '../../src/store/lessonsSlice';
-import { openCard, pressButton, readText, renderApp } from '../support/app';
+import {
+  openCard,
+  pressButton,
+  readStepNumber,
+  readText,
+  renderApp,
+} from '../support/app';
 import { pressHardwareBack } from '../support/device';
 import { expectScreen } from '../support/sessions';
-import {
-  playLesson,
-  readStepNumber,
-  renderFinishedLesson,
-} from './lessonPlayer';
+import { playLesson, renderFinishedLesson } from './lessonPlayer';
 
 function renderWithDoneLessons(doneCount) {
   const actions = LESSONS.slice(0, doneCount).map(({ id }) => finishLesson(id));
@@ -43,12 +45,19 @@ test('the list opens on the section of the recommended lesson', async () => {
   expect(screen.queryByTestId('lesson-add-earth-beads')).toBeNull();
 });
 
-test('a lesson with a locked hint names its prerequisite and still opens', async () => {
+test('a lesson with a locked hint names its prerequisite', async () => {
   await renderApp();
+
   await openCard('tutorials');
+
   expect(readText('lesson-read-tens')).toContain(
     'Not started · easier after Numbers 5 to 9',
   );
+});
+
+test('a lesson with a locked hint still opens', async () => {
+  await renderApp();
+  await openCard('tutorials');
 
   await pressButton('Tens and ones');
 

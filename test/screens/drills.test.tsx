@@ -33,28 +33,41 @@ test('a Friends of ten drill asks only sums that carry', async () => {
 });
 
 describe('column sums', () => {
-  test('15 numbers under − are stacked with mixed signs, and their total is correct', async () => {
+  test('15 numbers under − are stacked with mixed signs', async () => {
     await renderApp();
+
     await startWithMoreOptions('relax', 'Subtraction', '15 numbers');
+
     expect(
       within(screen.getByTestId('problem-text')).getAllByRole('button'),
     ).toHaveLength(15);
     expect(readText('problem-text')).toMatch(/\+.*−|−.*\+/);
+  });
+
+  test('the total of the stacked numbers is accepted', async () => {
+    await renderApp();
+    await startWithMoreOptions('relax', 'Subtraction', '15 numbers');
 
     await answerProblems(1);
 
     expect(screen.getByText('2 / 10')).toBeOnTheScreen();
   });
 
-  test('the row marker follows its buttons and a tap on a row', async () => {
-    await renderRelaxSession(COLUMN_SUM);
+  test.each([
+    [['− 7'], '− 7', 'Row 4 of 5'],
+    [['Next number'], '− 13', 'Row 2 of 5'],
+    [['− 7', 'Previous number'], '+ 48', 'Row 3 of 5'],
+  ])(
+    'pressing %j moves the row marker to %s',
+    async (buttonNames, rowName, caption) => {
+      await renderRelaxSession(COLUMN_SUM);
 
-    await pressButtons(['− 7', 'Previous number']);
-    expect(getButton('+ 48')).toBeSelected();
+      await pressButtons(buttonNames);
 
-    await pressButton('Next number');
-    expect(screen.getByText('Row 4 of 5')).toBeOnTheScreen();
-  });
+      expect(getButton(rowName)).toBeSelected();
+      expect(screen.getByText(caption)).toBeOnTheScreen();
+    },
+  );
 
   test('the row marker survives an interruption', async () => {
     const services = await renderRelaxSession(COLUMN_SUM);

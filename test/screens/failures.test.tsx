@@ -7,17 +7,24 @@ import {
   pressButtons,
 } from '../support/sessions';
 
-test('a failed Reset says so and keeps what storage still holds', async () => {
-  const { store } = await renderApp({ actions: [finishLesson('first')] });
-  store.failRemoves();
-  await openTab('settings');
+describe('a failed Reset', () => {
+  beforeEach(async () => {
+    const { store } = await renderApp({ actions: [finishLesson('first')] });
+    store.failRemoves();
+    await openTab('settings');
+    await pressButtons(['Reset progress', 'Reset']);
+  });
 
-  await pressButtons(['Reset progress', 'Reset']);
+  test('shows the failure toast', () => {
+    expect(screen.getByText('Progress could not be saved')).toBeOnTheScreen();
+    expect(screen.queryByText('Progress has been reset')).toBeNull();
+  });
 
-  expect(screen.getByText('Progress could not be saved')).toBeOnTheScreen();
-  expect(screen.queryByText('Progress has been reset')).toBeNull();
-  await openTab('badges');
-  expect(listEarnedBadgeIds()).toEqual(['firstSteps']);
+  test('keeps what storage still holds', async () => {
+    await openTab('badges');
+
+    expect(listEarnedBadgeIds()).toEqual(['firstSteps']);
+  });
 });
 
 test('a render error shows a screen that leads back to Home', async () => {

@@ -76,14 +76,22 @@ test('Back during the countdown returns to the setup', async () => {
   expectScreen('Challenge');
 });
 
-test('Back asks before leaving a session with an answer, and a second Back stays', async () => {
+test('Back asks before leaving a session with an answer', async () => {
   await renderRelaxSession(ADDITION, SUBTRACTION);
   await checkValue(405);
 
   await pressHardwareBack();
+
   expectScreen('Leave this session?');
+});
+
+test('Back on the leave dialog stays in the session', async () => {
+  await renderRelaxSession(ADDITION, SUBTRACTION);
+  await checkValue(405);
+  await pressHardwareBack();
 
   await pressHardwareBack();
+
   expect(screen.queryByText('Leave this session?')).toBeNull();
   expect(readText('problem-text')).toBe('52 − 17');
 });

@@ -38,25 +38,32 @@ test('the empty state leads to Relax', async () => {
   expectScreen('Relax');
 });
 
-test('finished sessions fill the totals, the charts and the lists', async () => {
-  await renderProgress(
-    createResult({ localDate: addDays(TODAY, -1) }),
-    createChallengeResult(3, 2),
+describe('after a Relax session yesterday and a Challenge today', () => {
+  beforeEach(() =>
+    renderProgress(
+      createResult({ localDate: addDays(TODAY, -1) }),
+      createChallengeResult(3, 2),
+    ),
   );
 
-  for (const label of [
-    '2 days in a row',
-    '8 solved',
-    '80% right',
-    'Saturday: 5 solved',
-    'Sunday: 3 solved',
-    'Addition · Level 1: 4.0 s',
-  ]) {
-    expect(screen.getByLabelText(label)).toBeOnTheScreen();
-  }
-  expect(screen.getByText(/Accuracy 60%/)).toBeOnTheScreen();
-  expect(screen.getByText('Challenge · Today')).toBeOnTheScreen();
-  expect(screen.getByText('Relax · 9 Jan')).toBeOnTheScreen();
+  test.each([
+    ['the totals', ['2 days in a row', '8 solved', '80% right']],
+    ['the week chart', ['Saturday: 5 solved', 'Sunday: 3 solved']],
+    ['the time chart', ['Addition · Level 1: 4.0 s']],
+  ])('%s read %j', (_, labels) => {
+    for (const label of labels) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+
+  test('the best is listed with its accuracy', () => {
+    expect(screen.getByText(/Accuracy 60%/)).toBeOnTheScreen();
+  });
+
+  test('each session is listed with its day', () => {
+    expect(screen.getByText('Challenge · Today')).toBeOnTheScreen();
+    expect(screen.getByText('Relax · 9 Jan')).toBeOnTheScreen();
+  });
 });
 
 test('the open screen moves to the new day after midnight', async () => {
@@ -96,16 +103,25 @@ test('one button starts a drill on the weakest technique', async () => {
   expect(readText('problem-text')).toMatch(/^\d\d − \d\d$/);
 });
 
-test('Badges shows the date of an earned badge and the progress of another', async () => {
-  await renderApp({
-    actions: [finishLesson('first'), finishSession(createResult())],
+describe('Badges after one lesson and five answers', () => {
+  beforeEach(async () => {
+    await renderApp({
+      actions: [finishLesson('first'), finishSession(createResult())],
+    });
+    await openTab('badges');
   });
 
-  await openTab('badges');
+  test('counts the earned badges', () => {
+    expect(screen.getByText('1 of 12 earned')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('1 of 12 earned')).toBeOnTheScreen();
-  expect(screen.getByTestId('badge-firstSteps')).toHaveTextContent(
-    /Earned 10 Jan/,
-  );
-  expect(screen.getByTestId('badge-correct10')).toHaveTextContent(/5 of 10/);
+  test('shows the date of an earned badge', () => {
+    expect(screen.getByTestId('badge-firstSteps')).toHaveTextContent(
+      /Earned 10 Jan/,
+    );
+  });
+
+  test('shows the progress of an unearned badge', () => {
+    expect(screen.getByTestId('badge-correct10')).toHaveTextContent(/5 of 10/);
+  });
 });

@@ -27,33 +27,50 @@ test('the sample problem follows the choices', async () => {
   expect(readText('sample-problem')).toMatch(/^\d\d × \d\d$/);
 });
 
-test('each mode remembers its own choices after a restart', async () => {
+test('a choice survives a restart', async () => {
   const services = await renderApp();
   await openCard('relax');
   await chooseOptions('Level 4');
 
   await restartApp(services);
-
   await openCard('relax');
+
   expect(getRadio('Level 4')).toBeChecked();
+});
+
+test('a choice in one mode leaves another mode unchanged', async () => {
+  await renderApp();
+  await openCard('relax');
+  await chooseOptions('Level 4');
+
   await pressButton('Back');
   await openCard('challenge');
+
   expect(getRadio('Level 1')).toBeChecked();
 });
 
-test('Anzan defaults to flashing 3 numbers, with no expert speed', async () => {
-  await renderApp();
-  await openCard('anzan');
+describe('the Anzan setup on first launch', () => {
+  beforeEach(async () => {
+    await renderApp();
+    await openCard('anzan');
+    await pressButton('More options');
+  });
 
-  await pressButton('More options');
+  test('flashes 3 numbers', () => {
+    expect(getRadio('Flash')).toBeChecked();
+    expect(getRadio('3 numbers')).toBeChecked();
+  });
 
-  expect(getRadio('Flash')).toBeChecked();
-  expect(getRadio('3 numbers')).toBeChecked();
-  expect(
-    screen.getByRole('switch', { name: 'Expert speeds' }),
-  ).not.toBeChecked();
-  expect(screen.getByText(/The screen flashes quickly/)).toBeOnTheScreen();
-  expect(screen.queryByRole('radio', { name: '0.4 seconds' })).toBeNull();
+  test('offers no expert speed', () => {
+    expect(
+      screen.getByRole('switch', { name: 'Expert speeds' }),
+    ).not.toBeChecked();
+    expect(screen.queryByRole('radio', { name: '0.4 seconds' })).toBeNull();
+  });
+
+  test('warns that expert speeds flash quickly', () => {
+    expect(screen.getByText(/The screen flashes quickly/)).toBeOnTheScreen();
+  });
 });
 
 test('only the techniques that have problems are offered', async () => {

@@ -5,6 +5,7 @@ import {
   getButton,
   openCard,
   pressButton,
+  readStepNumber,
   readText,
   renderApp,
 } from '../support/app';
@@ -19,19 +20,13 @@ const KEY_NAMES = {
   '÷': 'Divided by',
 };
 
-async function workOut(text, options = {}) {
+async function submitTypedProblem(text, options = {}) {
   const services = await renderApp(options);
   await openCard('freeform');
   await pressButton('Work it out');
   await pressButtons([...text].map(key => KEY_NAMES[key] ?? key));
   await pressButton('Show me');
   return services;
-}
-
-function readStepNumber() {
-  return Number(
-    screen.getByLabelText(/^Step \d+ of/).props['aria-label'].split(' ')[1],
-  );
 }
 
 function isResultShown() {
@@ -53,7 +48,7 @@ async function advanceSeconds(secondCount) {
 
 describe('the step viewer', () => {
   test('it animates the first step and waits there', async () => {
-    await workOut('7+6');
+    await submitTypedProblem('7+6');
 
     await advanceSeconds(10);
 
@@ -61,18 +56,24 @@ describe('the step viewer', () => {
     expect(getButton('Previous')).toBeDisabled();
   });
 
-  test('Next and Previous each start a step from its first value', async () => {
-    await workOut('7+6');
+  test('Next starts the following step from its first value', async () => {
+    await submitTypedProblem('7+6');
 
     await pressButton('Next');
-    expect([readStepNumber(), readBeads()]).toEqual([2, 7]);
 
-    await pressButton('Previous');
+    expect([readStepNumber(), readBeads()]).toEqual([2, 7]);
+  });
+
+  test('Previous starts the earlier step from its first value', async () => {
+    await submitTypedProblem('7+6');
+
+    await pressButtons(['Next', 'Previous']);
+
     expect([readStepNumber(), readBeads()]).toEqual([1, 0]);
   });
 
   test('Play runs to the answer', async () => {
-    await workOut('7+6');
+    await submitTypedProblem('7+6');
 
     await pressButton('Play');
     await advanceSeconds(20);
@@ -82,7 +83,7 @@ describe('the step viewer', () => {
   });
 
   test('Pause holds the beads', async () => {
-    await workOut('7+6');
+    await submitTypedProblem('7+6');
 
     await pressButtons(['Play', 'Pause']);
     await advanceSeconds(10);
@@ -91,7 +92,7 @@ describe('the step viewer', () => {
   });
 
   test('playing waits while the app is inactive', async () => {
-    const services = await workOut('7+6');
+    const services = await submitTypedProblem('7+6');
     await pressButton('Play');
 
     await setAppActive(services, false);
@@ -106,7 +107,7 @@ describe('Work it out', () => {
     ['0+0', /0 \+ 0 = 0/],
     ['17÷5', /The answer is 3.*The 2 on the right is the remainder/],
   ])('%s ends with %s', async (text, pattern) => {
-    await workOut(text);
+    await submitTypedProblem(text);
 
     await openResult();
 
@@ -117,13 +118,13 @@ describe('Work it out', () => {
     ['3−8', /below zero/],
     ['9999×9999', /needs 8 rods, and the abacus has 7/],
   ])('%s on 7 columns is refused with %s', async (text, pattern) => {
-    await workOut(text, { settings: { columnCount: 7 } });
+    await submitTypedProblem(text, { settings: { columnCount: 7 } });
 
     expect(screen.getByText(pattern)).toBeOnTheScreen();
   });
 
   test('the next key dismisses a refusal', async () => {
-    await workOut('8÷0');
+    await submitTypedProblem('8÷0');
 
     await pressButton('Delete');
 
@@ -131,7 +132,7 @@ describe('Work it out', () => {
   });
 
   test('closing it restores the Freeform value', async () => {
-    await workOut('7+6', { actions: [setFreeformValue(53)] });
+    await submitTypedProblem('7+6', { actions: [setFreeformValue(53)] });
     await openResult();
 
     await pressButtons(['Done', 'Close']);

@@ -92,14 +92,22 @@ test('a new best is shown beside the best that it replaced', async () => {
   expect(screen.getByLabelText('Previous best: 1')).toBeOnTheScreen();
 });
 
-test('a first score of 0 is saved but not celebrated', async () => {
+test('a first score of 0 is not celebrated', async () => {
   await renderApp();
   await startChallenge();
 
   await playChallenge(0);
+
   expectScreen('Time’s up');
+});
+
+test('a first score of 0 is shown as the best in the setup', async () => {
+  await renderApp();
+  await startChallenge();
+  await playChallenge(0);
 
   await pressHardwareBack();
+
   expect(screen.getByText('Your best: 0')).toBeOnTheScreen();
 });
 

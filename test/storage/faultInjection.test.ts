@@ -7,13 +7,13 @@ import { launchStore, loadState, waitForSaves } from './launchStore';
 const CORRUPT_TEXT = '{corrupt';
 const RESTART_ACTION_INDEX = 8;
 
-const hangForever = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 const rejectCall = () => Promise.reject(new Error('Injected failure'));
 
-/** Each fault replaces one storage call. A call that hangs models a kill. */
+/** Each fault replaces one storage call. A call that never settles models a process kill. */
 const KILLS = {
-  'a kill before the call': hangForever,
-  'a kill after the call': call => call().then(hangForever),
+  'a kill before the call': createPendingPromise,
+  'a kill after the call': call => call().then(createPendingPromise),
 };
 const FAILURES = {
   'a failure before the call': rejectCall,
@@ -27,11 +27,12 @@ const FAILURES = {
 async function playWithFault(fault, faultIndex) {
   const store = createFakeStore({ sessions: CORRUPT_TEXT });
   let callCount = 0;
-  const intercept = call => (callCount++ === faultIndex ? fault(call) : call());
+  const interceptCall = call =>
+    callCount++ === faultIndex ? fault(call) : call();
   const faultyStore = {
-    get: key => intercept(() => store.get(key)),
-    set: (key, value) => intercept(() => store.set(key, value)),
-    remove: keys => intercept(() => store.remove(keys)),
+    get: key => interceptCall(() => store.get(key)),
+    set: (key, value) => interceptCall(() => store.set(key, value)),
+    remove: keys => interceptCall(() => store.remove(keys)),
   };
   const isKilled = () =>
     Object.values(KILLS).includes(fault) && callCount > faultIndex;

@@ -60,7 +60,7 @@ export async function restartApp({ store }) {
   return renderApp({ store });
 }
 
-export async function pressElement(element) {
+async function pressElement(element) {
   fireEvent.press(element);
   await advanceTime();
 }
@@ -105,4 +105,9 @@ export function readText(testID): string {
   const collectText = node =>
     typeof node === 'string' ? node : node.children.map(collectText).join('');
   return collectText(screen.getByTestId(testID));
+}
+
+export function readStepNumber(): number {
+  const label = screen.getByLabelText(/^Step \d+ of/).props['aria-label'];
+  return Number(label.split(' ')[1]);
 }

@@ -45,13 +45,6 @@ export async function touchBead(testID) {
           tap.end();
         }
       }),
-    cancel: () =>
-      sendGestureEvents(() => {
-        pan.cancel({ absoluteY });
-        if (!isDragging) {
-          tap.cancel();
-        }
-      }),
   };
 }
 

@@ -7,7 +7,7 @@ const FINGER_NAMES: Record<Finger, string> = {
   index: 'index finger',
 };
 
-export type MoveDescription = {
+type MoveDescription = {
   /** Such as "+5 · index finger". */
   label: string;
   /** Such as "+5". */

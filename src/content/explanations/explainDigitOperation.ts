@@ -1,11 +1,11 @@
 import { isPinch } from '../../domain/solver/beadMoves';
 import { getComplementBase } from '../../domain/solver/technique';
 import type { ColumnChange, DigitOperation } from '../../domain/solver/types';
+import { formatCount } from '../formatCount';
 import {
   describeBeadAction,
   describeColumn,
   describeDigitOperations,
-  describeEarthBeads,
   formatBold,
   formatSigned,
 } from './phrases';
@@ -45,8 +45,9 @@ function explainDirect({ amount, moves }: DigitOperation): string {
   const [firstMove, secondMove] = moves;
   const action =
     firstMove && secondMove && isPinch(firstMove, secondMove)
-      ? `pinch the heaven bead and ${describeEarthBeads(
+      ? `pinch the heaven bead and ${formatCount(
           secondMove.delta,
+          'earth bead',
         )} to the bar`
       : moves.map(describeBeadAction).join(', then ');
   return `${

@@ -9,6 +9,7 @@ import type {
   PartialProduct,
   SolutionStep,
 } from '../../domain/solver/types';
+import { formatCount } from '../formatCount';
 import { getColumnName } from './columnNames';
 import { TECHNIQUE_NAMES } from './names';
 
@@ -36,16 +37,12 @@ export function describeColumn(columnIndex: number): string {
   return `the ${getColumnName(columnIndex)} rod`;
 }
 
-export function describeEarthBeads(count: number): string {
-  return `${count} earth ${count === 1 ? 'bead' : 'beads'}`;
-}
-
 /** Describes `move` as an action, such as "raise 2 earth beads". */
 export function describeBeadAction(move: BeadMove): string {
   const verb = getMoveDirection(move) === 'up' ? 'raise' : 'lower';
   const beads = isHeavenMove(move)
     ? 'the heaven bead'
-    : describeEarthBeads(Math.abs(move.delta));
+    : formatCount(Math.abs(move.delta), 'earth bead');
   return `${verb} ${beads}`;
 }
 

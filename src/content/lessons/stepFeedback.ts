@@ -12,7 +12,7 @@ import { explainMistake } from '../explanations/explainMistake';
 import { explainStep } from '../explanations/explainStep';
 import { describeColumn, type Explanation } from '../explanations/phrases';
 
-export type Hint = Explanation & { highlightedColumns: number[] };
+type Hint = Explanation & { highlightedColumns: number[] };
 
 /** Explains the solver step that `value` is part of, or else the likely mistake. */
 function createProblemHint(problem: Problem, value: number): Hint {

@@ -1,9 +1,8 @@
-import { listRunningTotals } from '../problems/formatProblem';
-import { getRange } from '../problems/levels';
-import { isAdditive } from '../problems/operands';
+import { getRange, MIN_FACTOR } from '../problems/levels';
+import { isAdditive, listRunningTotals } from '../problems/operands';
 import type { Problem } from '../problems/types';
 import {
-  createRandom,
+  deriveRandom,
   pickInteger,
   pickItem,
   type RandomSource,
@@ -15,7 +14,6 @@ import type { Lesson } from './types';
 
 /** Bounds the time of a drill. The tests show that every lesson fills its drill within it. */
 const MAX_ATTEMPT_COUNT = 1500;
-const MIN_FACTOR = 2;
 
 /** Returns the Relax session of "Practise this", or `null` for a reading lesson. */
 export function createLessonPlan(lesson: Lesson): SessionPlan | null {
@@ -81,7 +79,7 @@ export function generateDrillProblems(
   const { skill, shapes, problemCount } = lesson.practice;
   const taughtSkills = listTaughtSkills(lessons, lesson);
 
-  function isSuitable(problem: Problem): boolean {
+  function matchesLessonSkills(problem: Problem): boolean {
     if (listRunningTotals(problem).some(total => total <= 0)) {
       return false;
     }
@@ -92,8 +90,7 @@ export function generateDrillProblems(
     );
   }
 
-  // A derived source keeps the attempts independent, whatever `getRandom` returns.
-  const getAttemptRandom = createRandom(pickInteger(0, 2 ** 31, getRandom));
+  const getAttemptRandom = deriveRandom(getRandom);
   const triedKeys = new Set<string>();
   const problems: Problem[] = [];
   for (
@@ -104,7 +101,7 @@ export function generateDrillProblems(
     const shape = pickItem(shapes, getAttemptRandom);
     const operands = pickOperands(lesson, shape, getAttemptRandom);
     const problem = createLessonProblem(lesson, operands);
-    if (!triedKeys.has(operands.join()) && isSuitable(problem)) {
+    if (!triedKeys.has(operands.join()) && matchesLessonSkills(problem)) {
       problems.push(problem);
     }
     triedKeys.add(operands.join());

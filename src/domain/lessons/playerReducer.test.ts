@@ -56,8 +56,11 @@ test.each([
   expect(playEvents([GUIDED], ...events).phase).toBe(phase);
 });
 
-test('an explanation waits for Next', () => {
+test('an explanation does not pass by itself', () => {
   expect(playEvents([EXPLANATION, GUIDED], SUBMIT).phase).toBe('active');
+});
+
+test('Next leaves an explanation', () => {
   expect(playEvents([EXPLANATION, GUIDED], NEXT).stepIndex).toBe(1);
 });
 
@@ -65,16 +68,16 @@ test('Next does nothing before the step is passed', () => {
   expect(playEvents([GUIDED, EXERCISE], NEXT).stepIndex).toBe(0);
 });
 
-test('Back restores the start value and keeps the step passed', () => {
-  const state = playEvents(
-    [GUIDED, EXERCISE],
-    createInput(7),
-    SUBMIT,
-    NEXT,
-    BACK,
-  );
-  expect(state.value).toBe(4);
-  expect(canAdvance(state)).toBe(true);
+describe('Back to a passed step', () => {
+  const events = [createInput(7), SUBMIT, NEXT, BACK];
+
+  test('restores its start value', () => {
+    expect(playEvents([GUIDED, EXERCISE], ...events).value).toBe(4);
+  });
+
+  test('keeps it passed', () => {
+    expect(canAdvance(playEvents([GUIDED, EXERCISE], ...events))).toBe(true);
+  });
 });
 
 test('Back does nothing on the first step', () => {

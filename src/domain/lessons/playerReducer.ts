@@ -21,7 +21,7 @@ export type PlayerState = {
   resetCount: number;
 };
 
-export type PlayerEvent =
+type PlayerEvent =
   | { type: 'input'; value: number; isTouched: boolean }
   | { type: 'choose'; value: number }
   /** The beads have not moved for long enough to count as the learner's answer. */

@@ -1,7 +1,8 @@
 import { HEAVEN_BEAD_VALUE } from '../abacus/beadMove';
 import { countDigits } from '../abacus/digits';
 import { getOperandPair, listSignedOperands } from '../problems/operands';
-import type { Problem } from '../problems/types';
+import type { AdditiveOperation, Problem } from '../problems/types';
+import { listArithmeticOperations } from '../solver/classifyProblem';
 import { solveProblem } from '../solver/solveProblem';
 import type { DigitOperation, SolutionStep } from '../solver/types';
 
@@ -24,7 +25,7 @@ type DigitSkill =
 
 /** What one lesson teaches: a finer classification than `Technique`. */
 export type Skill =
-  | `${'add' | 'sub'}${DigitSkill}`
+  | `${AdditiveOperation}${DigitSkill}`
   | 'multiDigitOperand'
   | 'longSum'
   | 'longDifference'
@@ -134,10 +135,7 @@ function listOperandSkills(problem: Problem, steps: SolutionStep[]): SkillList {
 /** Returns the distinct skills that `problem` needs. Setting the first operand needs none. */
 export function listRequiredSkills(problem: Problem): Skill[] {
   const steps = solveProblem(problem);
-  const digitSkills = steps
-    .filter(step => step.kind !== 'setOperand')
-    .flatMap(step => step.digitOperations)
-    .flatMap(listDigitSkills);
+  const digitSkills = listArithmeticOperations(steps).flatMap(listDigitSkills);
   const skills = new Set(digitSkills.concat(listOperandSkills(problem, steps)));
   return Array.from(skills).filter(skill => skill !== false);
 }

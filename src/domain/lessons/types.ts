@@ -59,7 +59,7 @@ export type LessonPart =
     }
   | { kind: 'exercise'; operands: number[]; text: string };
 
-export type Drill = {
+type Drill = {
   /** The digit count of each operand. For 'div', of the quotient and the divisor. */
   shapes: number[][];
   problemCount: ProblemCount;

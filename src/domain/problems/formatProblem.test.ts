@@ -1,4 +1,4 @@
-import { formatProblem, listRunningTotals } from './formatProblem';
+import { formatProblem } from './formatProblem';
 import { createProblem } from './operands';
 
 test.each([
@@ -10,15 +10,4 @@ test.each([
   ['div', [1692, 36], '1,692 ÷ 36'],
 ])('%s %j is formatted as %s', (operation, operands, expected) => {
   expect(formatProblem(createProblem(operation, operands))).toBe(expected);
-});
-
-test.each([
-  ['add', [12, -5, 3], [12, 7, 10]],
-  ['sub', [12, 5], [12, 7]],
-  ['mul', [12, 5], [12, 60]],
-  ['div', [12, 4], [12, 3]],
-])('%s %j has the running totals %j', (operation, operands, expected) => {
-  expect(listRunningTotals(createProblem(operation, operands))).toEqual(
-    expected,
-  );
 });

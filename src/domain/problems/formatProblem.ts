@@ -1,5 +1,4 @@
 import { formatNumber } from '../formatNumber';
-import { applyOperation } from './operands';
 import type { Operation, Problem } from './types';
 
 export const OPERATION_SYMBOLS = {
@@ -33,14 +32,4 @@ export function formatProblem(problem: Problem): string {
     .map(({ symbol, magnitude }) => `${symbol} ${formatNumber(magnitude)}`)
     .join(' ')
     .trim();
-}
-
-/** Returns the total after each operand. The last total is the answer. */
-export function listRunningTotals({ operation, operands }: Problem): number[] {
-  let total = 0;
-  return operands.map((operand, operandIndex) => {
-    total =
-      operandIndex === 0 ? operand : applyOperation(operation, total, operand);
-    return total;
-  });
 }

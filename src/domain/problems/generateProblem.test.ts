@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { generatedProblem } from '../../../test/problemArbitraries';
 import { countDigits } from '../abacus/digits';
 import { createRandom } from '../random';
-import { listRunningTotals } from './formatProblem';
 import { generateProblem } from './generateProblem';
+import { listRunningTotals } from './operands';
 import { LEVELS, OPERATIONS } from './types';
 
 const RUN_OPTIONS = { numRuns: 2000 };

@@ -1,10 +1,16 @@
 import { type ColumnCount, COLUMN_COUNTS, getCapacity } from '../abacus/digits';
 import { pickInteger, type RandomSource } from '../random';
 import { getUnitColumnForDivisor } from './acceptedValues';
-import { DIVISION_DIGIT_COUNTS, FACTOR_DIGIT_COUNTS, getRange } from './levels';
+import {
+  DIVISION_DIGIT_COUNTS,
+  FACTOR_DIGIT_COUNTS,
+  getRange,
+  MIN_FACTOR,
+} from './levels';
 import { createProblem } from './operands';
 import { pickFocusedOperands } from './techniqueFocus';
 import {
+  type AdditiveOperation,
   type Level,
   MAX_OPERAND_COUNT,
   type Operation,
@@ -23,7 +29,6 @@ export type ProblemOptions = {
   technique?: Technique;
 };
 
-const MIN_FACTOR = 2;
 const MIN_COLUMN_COUNT = Math.min(...COLUMN_COUNTS);
 
 function pickAddends(
@@ -69,7 +74,7 @@ function pickMixedOperands(
 }
 
 function pickSignedOperands(
-  operation: 'add' | 'sub',
+  operation: AdditiveOperation,
   { level, operandCount = 2, technique }: ProblemOptions,
   getRandom: RandomSource,
 ): number[] {

@@ -3,6 +3,9 @@ import type { Level } from './types';
 
 type DigitCountPair = [number, number];
 
+/** The lowest factor, divisor or quotient of a generated problem. */
+export const MIN_FACTOR = 2;
+
 /** The digit counts of the two factors. In a sum, each operand has `level` digits. */
 export const FACTOR_DIGIT_COUNTS: Record<Level, DigitCountPair> = {
   1: [1, 1],

@@ -1,6 +1,6 @@
-import type { Operation, Problem } from './types';
+import type { AdditiveOperation, Operation, Problem } from './types';
 
-export function isAdditive(operation: string): operation is 'add' | 'sub' {
+export function isAdditive(operation: string): operation is AdditiveOperation {
   return operation === 'add' || operation === 'sub';
 }
 
@@ -53,4 +53,14 @@ export function createProblem(
 export function getRemainder(problem: Problem): number {
   const [dividend, divisor] = getOperandPair(problem);
   return dividend % divisor;
+}
+
+/** Returns the total after each operand. The last total is the answer. */
+export function listRunningTotals({ operation, operands }: Problem): number[] {
+  let total = 0;
+  return operands.map((operand, operandIndex) => {
+    total =
+      operandIndex === 0 ? operand : applyOperation(operation, total, operand);
+    return total;
+  });
 }

@@ -1,8 +1,9 @@
 import { countDigits } from '../abacus/digits';
 import { createRandom } from '../random';
 import { listTechniques } from '../solver/classifyProblem';
-import { formatProblem, listRunningTotals } from './formatProblem';
+import { formatProblem } from './formatProblem';
 import { generateProblem } from './generateProblem';
+import { listRunningTotals } from './operands';
 import { listAvailableTechniques } from './techniqueFocus';
 import { LEVELS, OPERAND_COUNTS, TECHNIQUES } from './types';
 

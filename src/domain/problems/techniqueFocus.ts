@@ -1,11 +1,6 @@
 import { EARTH_BEAD_COUNT, HEAVEN_BEAD_VALUE } from '../abacus/beadMove';
 import { getDigit, listColumnIndexes } from '../abacus/digits';
-import {
-  createRandom,
-  pickInteger,
-  pickItem,
-  type RandomSource,
-} from '../random';
+import { deriveRandom, pickItem, type RandomSource } from '../random';
 import {
   classifyChange,
   isLaterTechnique,
@@ -13,6 +8,7 @@ import {
 } from '../solver/technique';
 import { isAdditive } from './operands';
 import {
+  type AdditiveOperation,
   type Level,
   type OperationChoice,
   type Technique,
@@ -20,7 +16,7 @@ import {
 } from './types';
 
 type Focus = {
-  operation: 'add' | 'sub';
+  operation: AdditiveOperation;
   level: Level;
   operandCount: number;
   technique: Technique;
@@ -93,12 +89,12 @@ function buildOperand(
     const reservedCount = isLeading
       ? laterAdditionCount
       : Math.floor(laterAdditionCount / 2);
-    const leavesRoom = (digit: number) =>
+    const leavesCapacity = (digit: number) =>
       sign < 0 ||
       countPossibleAdditions(startDigit + digit, technique) >= reservedCount;
     const allowedDigits = DIGITS.filter(
       digit =>
-        (digit === 0 ? !isLeading : leavesRoom(digit)) &&
+        (digit === 0 ? !isLeading : leavesCapacity(digit)) &&
         total + operand + sign * digit * 10 ** columnIndex > 0 &&
         !isLaterTechnique(classifyDigit(digit), technique),
     );
@@ -169,8 +165,7 @@ export function pickFocusedOperands(
   getRandom: RandomSource,
 ): number[] {
   if (listAvailableTechniques(focus).includes(focus.technique)) {
-    // A derived source keeps the attempts independent, whatever `getRandom` returns.
-    const getAttemptRandom = createRandom(pickInteger(0, 2 ** 31, getRandom));
+    const getAttemptRandom = deriveRandom(getRandom);
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
       const operands = buildOperands(focus, getAttemptRandom);
       if (operands !== null) {

@@ -1,8 +1,8 @@
 import { COLUMN_COUNTS, countDigits } from '../abacus/digits';
 import { formatNumber } from '../formatNumber';
 import { getRequiredColumnCount } from '../solver/solveProblem';
-import { listRunningTotals, OPERATION_SYMBOLS } from './formatProblem';
-import { createProblem, isAdditive } from './operands';
+import { OPERATION_SYMBOLS } from './formatProblem';
+import { createProblem, isAdditive, listRunningTotals } from './operands';
 import { MAX_OPERAND_COUNT, type Operation, type Problem } from './types';
 
 export const MAX_TYPED_DIGIT_COUNT = Math.max(...COLUMN_COUNTS);
@@ -12,7 +12,7 @@ export type TypedKey = number | Operation | 'backspace' | 'clear';
 
 export type InputLimit = 'digitCount' | 'operandCount';
 
-export type TypedInput = {
+type TypedInput = {
   operands: number[];
   /** The operator after each operand. The last operand may have none yet. */
   operators: Operation[];
@@ -39,7 +39,7 @@ export type Refusal =
       columnCount: number;
     };
 
-export type ParseResult =
+type ParseResult =
   | { problem: Problem; refusal: null }
   | { problem: null; refusal: Refusal };
 

@@ -1,5 +1,6 @@
 export const OPERATIONS = ['add', 'sub', 'mul', 'div'] as const;
 export type Operation = (typeof OPERATIONS)[number];
+export type AdditiveOperation = 'add' | 'sub';
 
 export const OPERATION_CHOICES = [...OPERATIONS, 'mixed'] as const;
 export type OperationChoice = (typeof OPERATION_CHOICES)[number];

@@ -1,14 +1,14 @@
 import {
-  OPERATIONS,
-  TECHNIQUES,
+  type AdditiveOperation,
   type Operation,
+  OPERATIONS,
   type Technique,
+  TECHNIQUES,
 } from '../problems/types';
 import { getAccuracy } from '../sessions/result';
 import {
   addTallies,
   EMPTY_TALLY,
-  type DrillOperation,
   type FirstAttempts,
   type Tally,
 } from './firstAttempts';
@@ -22,7 +22,7 @@ export type OperationStat = AccuracyStat & { operation: Operation };
 export type TechniqueStat = AccuracyStat & { technique: Technique };
 
 /** `operation` is the one in which the technique is less accurate. */
-export type WeakestTechnique = TechniqueStat & { operation: DrillOperation };
+export type WeakestTechnique = TechniqueStat & { operation: AdditiveOperation };
 
 function createStat(tally = EMPTY_TALLY): AccuracyStat {
   const { answerCount, correctCount } = tally;

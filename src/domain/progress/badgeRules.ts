@@ -5,7 +5,7 @@ import type { SessionHistory } from './sessionHistory';
 import { getLongestStreak, listPracticeDates } from './streaks';
 
 /** The learner's current value for each kind of badge condition. */
-export type BadgeMetrics = ReturnType<typeof computeBadgeMetrics>;
+type BadgeMetrics = ReturnType<typeof computeBadgeMetrics>;
 
 /** Met when the metric named by `kind` reaches `threshold`. */
 export type BadgeCondition = { kind: keyof BadgeMetrics; threshold: number };

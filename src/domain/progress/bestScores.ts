@@ -24,7 +24,7 @@ export function getBestKey(setup: ChallengeSetup): string {
 }
 
 /** Returns `null` unless `session` is a Challenge. */
-export function getChallengeScore(session: StoredSession): BestScore | null {
+function getChallengeScore(session: StoredSession): BestScore | null {
   if (session.durationSec === null) {
     return null;
   }
@@ -39,10 +39,7 @@ export function getChallengeScore(session: StoredSession): BestScore | null {
 }
 
 /** A tie is not better. Any score is better than an absent `best`. */
-export function isBetterScore(
-  score: BestScore,
-  best: BestScore | undefined,
-): boolean {
+function isBetterScore(score: BestScore, best: BestScore | undefined): boolean {
   if (!best) {
     return true;
   }

@@ -1,9 +1,13 @@
-import type { Operation, Problem, Technique } from '../problems/types';
+import { isAdditive } from '../problems/operands';
+import type {
+  AdditiveOperation,
+  Operation,
+  Problem,
+  Technique,
+} from '../problems/types';
 import { isFirstAttemptCorrect, type ProblemRecord } from '../sessions/result';
 import { listTechniques } from '../solver/classifyProblem';
 import { isArithmeticRecord } from './mistakes';
-
-export type DrillOperation = 'add' | 'sub';
 
 /** `correctCount` of `answerCount` problems were right at the first attempt. */
 export type Tally = { answerCount: number; correctCount: number };
@@ -13,7 +17,7 @@ export const EMPTY_TALLY: Tally = { answerCount: 0, correctCount: 0 };
 export type FirstAttempts = {
   byOperation: Partial<Record<Operation, Tally>>;
   /** × and ÷ are excluded: a miss there may be a times-table error. */
-  byTechnique: Record<DrillOperation, Partial<Record<Technique, Tally>>>;
+  byTechnique: Record<AdditiveOperation, Partial<Record<Technique, Tally>>>;
 };
 
 export function addTallies(first = EMPTY_TALLY, second = EMPTY_TALLY): Tally {
@@ -45,7 +49,7 @@ export function addFirstAttempts(
       correctCount: isFirstAttemptCorrect(record) ? 1 : 0,
     };
     byOperation[operation] = addTallies(byOperation[operation], tally);
-    if (operation === 'add' || operation === 'sub') {
+    if (isAdditive(operation)) {
       const tallies = byTechnique[operation];
       for (const technique of listTechniques(record.problem)) {
         tallies[technique] = addTallies(tallies[technique], tally);

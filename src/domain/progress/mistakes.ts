@@ -2,7 +2,7 @@ import { isSameProblem } from '../problems/isSameProblem';
 import type { Problem } from '../problems/types';
 import { isFirstAttemptCorrect, type ProblemRecord } from '../sessions/result';
 
-export const MAX_MISTAKE_COUNT = 100;
+const MAX_MISTAKE_COUNT = 100;
 
 /** A "read the beads" problem has one operand and involves no arithmetic. */
 export function isArithmeticRecord({ problem }: ProblemRecord): boolean {

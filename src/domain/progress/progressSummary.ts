@@ -11,11 +11,7 @@ import type { LessonHistory } from './lessonProgress';
 import { addDays } from './localDate';
 import type { SessionHistory, SessionTotals } from './sessionHistory';
 import type { StoredSession } from './storedSession';
-import {
-  getCurrentStreak,
-  getLongestStreak,
-  listPracticeDates,
-} from './streaks';
+import { getCurrentStreak, listPracticeDates } from './streaks';
 
 const WEEK_DAY_COUNT = 7;
 const RECENT_SESSION_COUNT = 10;
@@ -25,7 +21,6 @@ export type SessionPace = { session: StoredSession; timePerProblemMs: number };
 
 export type ProgressSummary = {
   currentStreakDays: number;
-  longestStreakDays: number;
   totals: SessionTotals;
   /** A rounded percentage over all sessions, or `null` with no attempt. */
   accuracy: number | null;
@@ -70,7 +65,6 @@ export function computeProgressSummary(
   const practiceDates = listPracticeDates(sessionHistory, lessonHistory);
   return {
     currentStreakDays: getCurrentStreak(practiceDates, todayLocalDate),
-    longestStreakDays: getLongestStreak(practiceDates),
     totals,
     accuracy: getAccuracy(totals),
     week: listWeekDays(sessionHistory, todayLocalDate),

@@ -8,7 +8,7 @@ import { addFirstAttempts, type FirstAttempts } from './firstAttempts';
 import { updateMistakes } from './mistakes';
 import { createStoredSession, type StoredSession } from './storedSession';
 
-export const MAX_SESSION_COUNT = 1000;
+const MAX_SESSION_COUNT = 1000;
 
 export type SessionTotals = SessionCounts & {
   sessionCount: number;

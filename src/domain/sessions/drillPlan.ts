@@ -1,4 +1,4 @@
-import type { Technique } from '../problems/types';
+import type { AdditiveOperation, Technique } from '../problems/types';
 import { DEFAULT_SETUPS, type SessionPlan } from './setup';
 
 /** Level 2 is the lowest at which every technique occurs in both operations. */
@@ -6,7 +6,7 @@ const DRILL_LEVEL = 2;
 
 /** Returns a Relax session that is focused on one technique. */
 export function createDrillPlan(focus: {
-  operation: 'add' | 'sub';
+  operation: AdditiveOperation;
   technique: Technique;
 }): SessionPlan {
   const { operation, technique } = focus;

@@ -1,7 +1,7 @@
 import type { Problem } from '../problems/types';
 import type { ProblemRecord } from './result';
 
-export type SessionState = {
+type SessionState = {
   problems: Problem[];
   records: ProblemRecord[];
   /** The problem at `records.length`, or the last one once `status` is 'finished'. */
@@ -16,7 +16,7 @@ export type SessionState = {
 };
 
 /** An action applies only to the problem at `problemIndex`, so a repeat is harmless. */
-export type SessionAction = { problemIndex: number } & SessionEvent;
+type SessionAction = { problemIndex: number } & SessionEvent;
 
 export type SessionEvent =
   | { type: 'accept' | 'reject'; value: number }

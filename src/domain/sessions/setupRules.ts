@@ -49,9 +49,7 @@ export function listTechniqueChoices(
     : [];
 }
 
-export function listDisplayTimeChoices(
-  setup: SessionSetup,
-): readonly DisplayTimeMs[] {
+function listDisplayTimeChoices(setup: SessionSetup): readonly DisplayTimeMs[] {
   return setup.hasExpertSpeeds ? DISPLAY_TIMES_MS : STANDARD_DISPLAY_TIMES_MS;
 }
 

@@ -1,8 +1,8 @@
-export const COUNTDOWN_BEAT_MS = 700;
-export const COUNTDOWN_BEAT_COUNT = 3;
+const COUNTDOWN_BEAT_MS = 700;
+const COUNTDOWN_BEAT_COUNT = 3;
 const MAX_BLANK_MS = 150;
 /** The pause between the countdown and the first number. */
-export const LEAD_IN_MS = 400;
+const LEAD_IN_MS = 400;
 /** A cue starts on the frame nearest to its schedule, at 60 Hz. */
 const HALF_FRAME_MS = 8;
 const MAX_LATENESS_MS = 100;

@@ -21,6 +21,11 @@ export function isPinch(firstMove: BeadMove, secondMove: BeadMove): boolean {
   );
 }
 
+/** Returns the change in the number of active earth beads between two digits. */
+export function getEarthDelta(startDigit: number, targetDigit: number): number {
+  return (targetDigit % HEAVEN_BEAD_VALUE) - (startDigit % HEAVEN_BEAD_VALUE);
+}
+
 /**
  * Returns the moves that change one column from `startDigit` to `targetDigit`.
  * In every technique, the heaven bead is activated first and deactivated last.
@@ -30,8 +35,7 @@ export function listColumnMoves(
   startDigit: number,
   targetDigit: number,
 ): BeadMove[] {
-  const earthDelta =
-    (targetDigit % HEAVEN_BEAD_VALUE) - (startDigit % HEAVEN_BEAD_VALUE);
+  const earthDelta = getEarthDelta(startDigit, targetDigit);
   const heavenDelta = targetDigit - startDigit - earthDelta;
   const deltas =
     heavenDelta > 0 ? [heavenDelta, earthDelta] : [earthDelta, heavenDelta];

@@ -1,5 +1,15 @@
 import { type Problem, type Technique, TECHNIQUES } from '../problems/types';
 import { solveProblem } from './solveProblem';
+import type { DigitOperation, SolutionStep } from './types';
+
+/** Returns the digit operations of `steps`, except those that set the first operand. */
+export function listArithmeticOperations(
+  steps: SolutionStep[],
+): DigitOperation[] {
+  return steps
+    .filter(step => step.kind !== 'setOperand')
+    .flatMap(step => step.digitOperations);
+}
 
 /**
  * Returns the distinct techniques that `problem` needs, in teaching order.
@@ -10,9 +20,7 @@ import { solveProblem } from './solveProblem';
  */
 export function listTechniques(problem: Problem): Technique[] {
   const usedTechniques = new Set<Technique>();
-  const operations = solveProblem(problem)
-    .filter(step => step.kind !== 'setOperand')
-    .flatMap(step => step.digitOperations);
+  const operations = listArithmeticOperations(solveProblem(problem));
   for (const { technique, carries } of operations) {
     usedTechniques.add(technique);
     carries

@@ -1,7 +1,7 @@
 import { createProblem } from '../problems/operands';
 import { diagnoseMistake } from './diagnoseMistake';
 
-function diagnose(operation, operands, value) {
+function diagnoseValue(operation, operands, value) {
   return diagnoseMistake(createProblem(operation, operands), value);
 }
 
@@ -30,21 +30,23 @@ test.each([
 ])(
   '%s %j answered with %d has the cause %j',
   (operation, operands, value, expected) => {
-    expect(diagnose(operation, operands, value).cause).toMatchObject(expected);
+    expect(diagnoseValue(operation, operands, value).cause).toMatchObject(
+      expected,
+    );
   },
 );
 
 test('a value that no mistake reproduces has no cause', () => {
-  expect(diagnose('add', [347, 58], 404).cause).toBeNull();
+  expect(diagnoseValue('add', [347, 58], 404).cause).toBeNull();
 });
 
 test('a value that two mistakes reproduce has no cause', () => {
   // 5 is both 5 × 1 and the first operand alone.
-  expect(diagnose('add', [5, 1], 5).cause).toBeNull();
+  expect(diagnoseValue('add', [5, 1], 5).cause).toBeNull();
 });
 
 test('an accepted value has no wrong column and no cause', () => {
-  expect(diagnose('div', [1692, 36], 47000)).toEqual({
+  expect(diagnoseValue('div', [1692, 36], 47000)).toEqual({
     expectedValue: 47000,
     wrongColumnIndexes: [],
     cause: null,
@@ -58,7 +60,7 @@ test.each([
 ])(
   'for 1692 ÷ 36, %d is compared with %d',
   (value, expectedValue, wrongColumnIndexes) => {
-    expect(diagnose('div', [1692, 36], value)).toMatchObject({
+    expect(diagnoseValue('div', [1692, 36], value)).toMatchObject({
       expectedValue,
       wrongColumnIndexes,
     });

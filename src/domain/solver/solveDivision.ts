@@ -13,7 +13,7 @@ const DIVISOR_OPERAND_INDEX = 1;
 const MAX_TRIAL_DIGIT = 9;
 
 /** Returns `value` without the digits to the right of `columnIndex`. */
-function truncateAt(value: number, columnIndex: number): number {
+function dropLowerDigits(value: number, columnIndex: number): number {
   return Math.floor(value / 10 ** columnIndex);
 }
 
@@ -25,9 +25,12 @@ function createQuotientStep(
 ): SolutionStep {
   const firstColumn = countDigits(remainder) - 1;
   const divisorFirstIndex = countDigits(divisor) - 1;
-  const leadingDigits = truncateAt(remainder, firstColumn - divisorFirstIndex);
+  const leadingDigits = dropLowerDigits(
+    remainder,
+    firstColumn - divisorFirstIndex,
+  );
   const doesDivisorFit = divisor <= leadingDigits;
-  const estimateDividend = truncateAt(
+  const estimateDividend = dropLowerDigits(
     remainder,
     doesDivisorFit ? firstColumn : firstColumn - 1,
   );
@@ -72,7 +75,7 @@ function listProductSteps(
   const product = multiplierDigit * multiplicandDigit;
   const partialProduct = { multiplierDigit, multiplicandDigit, product };
   const operandDigits = [{ operandIndex: DIVISOR_OPERAND_INDEX, digitIndex }];
-  const availableValue = truncateAt(
+  const availableValue = dropLowerDigits(
     startValue % 10 ** quotientColumn,
     columnIndex,
   );
@@ -93,7 +96,7 @@ function listProductSteps(
     { kind: 'reviseQuotient', revisedDigit, availableValue, ...partialProduct },
     { startValue, amount: -1, columnIndex: quotientColumn, operandDigits },
   );
-  const usedDigits = truncateAt(divisor, digitIndex + 1);
+  const usedDigits = dropLowerDigits(divisor, digitIndex + 1);
   const addBack = createStep(
     { kind: 'addBack', usedDigits, revisedDigit },
     {

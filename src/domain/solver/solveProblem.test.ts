@@ -8,7 +8,7 @@ import { getRequiredColumnCount, solveProblem } from './solveProblem';
 
 const RUN_OPTIONS = { numRuns: 2000 };
 
-function solve(operation, operands) {
+function solveOperands(operation, operands) {
   return solveProblem(createProblem(operation, operands));
 }
 
@@ -25,7 +25,10 @@ describe('single-digit cases', () => {
   function listCases(operation) {
     return Array.from({ length: 90 }, (_, index) => {
       const digit = (index % 9) + 1;
-      const [, step] = solve(operation, [10 + Math.floor(index / 9), digit]);
+      const [, step] = solveOperands(operation, [
+        10 + Math.floor(index / 9),
+        digit,
+      ]);
       return { digit, step };
     });
   }
@@ -124,7 +127,7 @@ test('every generated problem fits 7 columns', () => {
 });
 
 test('a step lists the columns that its carry passes through', () => {
-  const [, step] = solve('add', [4995, 7]);
+  const [, step] = solveOperands('add', [4995, 7]);
 
   expect(step.digitOperations[0].carries).toMatchObject([
     { columnIndex: 1, technique: 'tenComplement' },
@@ -134,7 +137,7 @@ test('a step lists the columns that its carry passes through', () => {
 });
 
 test('multiplication takes each digit of the second factor against the first', () => {
-  expect(solve('mul', [34, 57])).toMatchObject([
+  expect(solveOperands('mul', [34, 57])).toMatchObject([
     { multiplierDigit: 5, multiplicandDigit: 3, columnIndex: 2 },
     { multiplierDigit: 5, multiplicandDigit: 4, columnIndex: 1 },
     { multiplierDigit: 7, multiplicandDigit: 3, columnIndex: 1 },
@@ -143,7 +146,7 @@ test('multiplication takes each digit of the second factor against the first', (
 });
 
 test('a partial product refers to one digit of each factor', () => {
-  expect(solve('mul', [34, 57])[1].operandDigits).toEqual([
+  expect(solveOperands('mul', [34, 57])[1].operandDigits).toEqual([
     { operandIndex: 0, digitIndex: 0 },
     { operandIndex: 1, digitIndex: 1 },
   ]);
@@ -162,9 +165,9 @@ test.each([
   ['div', [7, 1], [7, 707, 700]],
   ['div', [17, 5], [17, 317, 302]],
 ])('%s %j steps through %j', (operation, operands, expected) => {
-  expect(solve(operation, operands).map(step => step.targetValue)).toEqual(
-    expected,
-  );
+  expect(
+    solveOperands(operation, operands).map(step => step.targetValue),
+  ).toEqual(expected);
 });
 
 test.each([
@@ -172,5 +175,5 @@ test.each([
   ['add', [3, -5, 9]],
   ['div', [3, 0]],
 ])('%s %j throws a RangeError', (operation, operands) => {
-  expect(() => solve(operation, operands)).toThrow(RangeError);
+  expect(() => solveOperands(operation, operands)).toThrow(RangeError);
 });

@@ -1,7 +1,10 @@
 import { countDigits } from '../abacus/digits';
 import { getUnitColumnForDivisor } from '../problems/acceptedValues';
-import { listRunningTotals } from '../problems/formatProblem';
-import { getOperandPair, listSignedOperands } from '../problems/operands';
+import {
+  getOperandPair,
+  listRunningTotals,
+  listSignedOperands,
+} from '../problems/operands';
 import type { Problem } from '../problems/types';
 import { solveDivision } from './solveDivision';
 import { solveMultiplication } from './solveMultiplication';

@@ -1,12 +1,12 @@
 import { HEAVEN_BEAD_VALUE } from '../abacus/beadMove';
 import { type Technique, TECHNIQUES } from '../problems/types';
+import { getEarthDelta } from './beadMoves';
 
 /** Returns the technique that adds `amount` (−9 to 9) to a column at `startDigit`. */
 export function classifyChange(startDigit: number, amount: number): Technique {
   const sum = startDigit + amount;
   const targetDigit = (sum + 10) % 10;
-  const earthDelta =
-    (targetDigit % HEAVEN_BEAD_VALUE) - (startDigit % HEAVEN_BEAD_VALUE);
+  const earthDelta = getEarthDelta(startDigit, targetDigit);
   // Earth beads move against the column's net change only in a five complement.
   const needsFiveComplement = earthDelta * (targetDigit - startDigit) < 0;
   if (sum === targetDigit) {

@@ -1,7 +1,7 @@
 import { MAX_INLINE_OPERAND_COUNT } from '../../components/ProblemText';
-import { listRunningTotals } from '../../domain/problems/formatProblem';
 import {
   createProblem,
+  listRunningTotals,
   listSignedOperands,
 } from '../../domain/problems/operands';
 import type { Problem } from '../../domain/problems/types';

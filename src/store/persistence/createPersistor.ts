@@ -39,7 +39,7 @@ export function createPersistor({
   let changedKeys: Set<StorageKey> | null = null;
   let isFreeformFailureReported = false;
 
-  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queue.then(task);
     queue = result.catch(() => undefined);
     return result;
@@ -98,13 +98,13 @@ export function createPersistor({
   /** Requests coalesce until the queued save begins. */
   function requestSave(keys: StorageKey[]) {
     if (changedKeys === null) {
-      enqueue(saveChanges);
+      enqueueTask(saveChanges);
     }
     changedKeys = new Set([...(changedKeys ?? []), ...keys]);
   }
 
-  /** Replaces the state without requesting a save. */
-  function showProgress(state: RootState) {
+  /** Replaces every key but `settings`. */
+  function replaceStateWithoutSave(state: RootState) {
     observedState = { ...state, settings: appStore.getState().settings };
     appStore.dispatch(replaceProgress(state));
   }
@@ -122,7 +122,7 @@ export function createPersistor({
       const remaining = await loadSnapshot(store, PROGRESS_KEYS, savedState);
       savedState = remaining.state;
       guards = { ...guards, ...remaining.guards };
-      showProgress(savedState);
+      replaceStateWithoutSave(savedState);
       onSaveFailure();
       return false;
     } finally {
@@ -145,8 +145,8 @@ export function createPersistor({
 
   return {
     reset() {
-      pendingReset ??= enqueue(removeProgress);
-      showProgress(INITIAL_STATE);
+      pendingReset ??= enqueueTask(removeProgress);
+      replaceStateWithoutSave(INITIAL_STATE);
       return pendingReset;
     },
   };

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { COLUMN_COUNTS } from '../../domain/abacus/digits';
-import { listRunningTotals } from '../../domain/problems/formatProblem';
 import {
   createProblem,
   getRemainder,
   isAdditive,
+  listRunningTotals,
 } from '../../domain/problems/operands';
 import {
   MAX_OPERAND_COUNT,

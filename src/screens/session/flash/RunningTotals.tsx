@@ -3,10 +3,8 @@ import { Card } from '../../../components/Card';
 import { Numeral } from '../../../components/Numeral';
 import { Text } from '../../../components/Text';
 import { formatNumber } from '../../../domain/formatNumber';
-import {
-  listRunningTotals,
-  listTerms,
-} from '../../../domain/problems/formatProblem';
+import { listTerms } from '../../../domain/problems/formatProblem';
+import { listRunningTotals } from '../../../domain/problems/operands';
 import type { Problem } from '../../../domain/problems/types';
 import { useLayout } from '../../../hooks/useLayout';
 import { useTheme } from '../../../hooks/useTheme';
@@ -56,7 +54,9 @@ const styles = StyleSheet.create({
   card: { gap: 0 },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.gap,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
