@@ -12,6 +12,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const LARGE_FONT_SCALE = 1.15;
+
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary', shadow: 'raised' },
   secondary: { background: 'card', foreground: 'primaryText', shadow: 'card' },
@@ -56,6 +58,8 @@ export function Button({
   const { colors, shadows } = useTheme();
   const layout = useLayout();
   const height = getButtonHeight(layout);
+  // Large text needs the room of the icon and of the padding.
+  const hasLargeText = layout.fontScale > LARGE_FONT_SCALE;
   const { background, foreground, shadow }: VariantSpec =
     VARIANTS[isDisabled ? 'disabled' : variant];
 
@@ -73,12 +77,16 @@ export function Button({
           boxShadow: shadow && shadows[shadow],
         },
         !isIconOnly &&
-          (layout.isCompact ? styles.compactPadding : styles.padding),
+          (layout.isCompact || hasLargeText
+            ? styles.compactPadding
+            : styles.padding),
         isWide && styles.wide,
         style,
       ]}
     >
-      {icon && <Icon name={icon} color={colors[foreground]} />}
+      {icon && (isIconOnly || !hasLargeText) && (
+        <Icon name={icon} color={colors[foreground]} />
+      )}
       {!isIconOnly && (
         <Text
           preset="button"

@@ -52,6 +52,7 @@ export function AbacusLayout({
           <ScrollView
             key={promptKey}
             testID="prompt"
+            persistentScrollbar
             alwaysBounceVertical={false}
             contentContainerStyle={[
               styles.gutter,

@@ -44,13 +44,25 @@ export function PortraitPanel({ freeform }: { freeform: Freeform }) {
       </HeaderRow>
       <Card style={[styles.options, { paddingVertical: spacing }]}>
         <View style={styles.columnOption}>
-          <Text preset="label" color="mutedText" aria-hidden>
+          <Text
+            preset="label"
+            color="mutedText"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            aria-hidden
+          >
             Columns
           </Text>
           <ColumnCountControl onChange={freeform.changeColumnCount} />
         </View>
         <View style={styles.decimalOption}>
-          <Text preset="label" color="mutedText" aria-hidden>
+          <Text
+            preset="label"
+            color="mutedText"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            aria-hidden
+          >
             Decimal places
           </Text>
           <DecimalCountControl />

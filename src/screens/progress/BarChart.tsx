@@ -52,6 +52,7 @@ function ChartText({ text }: { text: string }) {
     <Text
       preset="captionStrong"
       color="mutedText"
+      maxScale={1.3}
       numberOfLines={1}
       adjustsFontSizeToFit
     >
