@@ -64,6 +64,13 @@ module.exports = {
           { object: 'Date', property: 'now' },
           { object: 'performance', property: 'now' },
         ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: "NewExpression[callee.name='Date'][arguments.length=0]",
+            message: 'src/domain/ receives the current date as a parameter.',
+          },
+        ],
       },
     },
     {

@@ -5,17 +5,17 @@ import { PressDebounce } from './PressDebounce';
 type BackButtonProps = {
   /** 'close' is for leaving a task, such as a session or a lesson. */
   kind?: 'back' | 'close';
-  isOnStage?: boolean;
+  isInverse?: boolean;
 };
 
-export function BackButton({ kind = 'back', isOnStage }: BackButtonProps) {
+export function BackButton({ kind = 'back', isInverse }: BackButtonProps) {
   const goBack = useGoBack();
   return (
     <PressDebounce>
       <IconButton
         icon={kind === 'back' ? 'arrow-left' : 'close'}
         label={kind === 'back' ? 'Back' : 'Close'}
-        isOnStage={isOnStage}
+        isInverse={isInverse}
         onPress={goBack}
       />
     </PressDebounce>

@@ -4,6 +4,7 @@ import { CenteredScrollView } from './CenteredScrollView';
 import { Entrance } from './Entrance';
 import { MessageCard, type MessageCardProps } from './MessageCard';
 import { PressDebounce } from './PressDebounce';
+import { ToastHost } from './ToastHost';
 
 type DialogProps = MessageCardProps & {
   /** Called for Android's Back. */
@@ -28,6 +29,8 @@ export function Dialog({ onDismiss, ...cardProps }: DialogProps) {
           </PressDebounce>
         </Entrance>
       </CenteredScrollView>
+      {/* A Modal is a separate window, above the app's own toast host. */}
+      <ToastHost />
     </Modal>
   );
 }

@@ -9,7 +9,7 @@ type IconButtonProps = {
   icon: IconName;
   label: string;
   onPress: () => void;
-  isOnStage?: boolean;
+  isInverse?: boolean;
   isDisabled?: boolean;
 };
 
@@ -18,7 +18,7 @@ export function IconButton({
   icon,
   label,
   onPress,
-  isOnStage = false,
+  isInverse = false,
   isDisabled = false,
 }: IconButtonProps) {
   const { colors, shadows } = useTheme();
@@ -26,7 +26,7 @@ export function IconButton({
   const buttonStyle = {
     width: size,
     height: size,
-    backgroundColor: isOnStage ? colors.stageTint : colors.card,
+    backgroundColor: isInverse ? colors.inverseTint : colors.card,
     boxShadow: shadows.card,
   };
   return (
@@ -36,7 +36,7 @@ export function IconButton({
       disabled={isDisabled}
       style={[styles.button, buttonStyle, isDisabled && styles.disabled]}
     >
-      <Icon name={icon} color={isOnStage ? colors.onStage : colors.text} />
+      <Icon name={icon} color={isInverse ? colors.onInverse : colors.text} />
     </Touchable>
   );
 }

@@ -24,7 +24,7 @@ export function MoveChips({
 }: MoveChipsProps) {
   const { isCompact } = useLayout();
   const visibleCount = isCompact ? 2 : 3;
-  const hasRoomForFingers = !isCompact && moves.length <= 2;
+  const areAllFingersLabelled = !isCompact && moves.length <= 2;
   const firstIndex = Math.max(
     0,
     Math.min(moveIndex, moves.length - visibleCount),
@@ -43,7 +43,7 @@ export function MoveChips({
             <Chip
               key={index}
               text={
-                isCurrent || hasRoomForFingers
+                isCurrent || areAllFingersLabelled
                   ? description.label
                   : description.shortLabel
               }

@@ -2,8 +2,8 @@ import { LINE_HEIGHT_RATIO } from '../theme/typography';
 import { Text, type TextProps } from './Text';
 
 /** Advance widths in Nunito Black, in em. Digits and operators are tabular. */
-const TABULAR_WIDTH = 0.61;
-const SEPARATOR_WIDTH = 0.3;
+export const TABULAR_WIDTH_EM = 0.61;
+const SEPARATOR_WIDTH_EM = 0.3;
 
 /** Returns the largest font size, up to `maxSize`, at which `text` fits `width`. */
 export function fitFontSize(
@@ -13,8 +13,8 @@ export function fitFontSize(
 ): number {
   const separatorCount = text.replace(/[^ ,.]/g, '').length;
   const widthInEm =
-    separatorCount * SEPARATOR_WIDTH +
-    (text.length - separatorCount) * TABULAR_WIDTH;
+    separatorCount * SEPARATOR_WIDTH_EM +
+    (text.length - separatorCount) * TABULAR_WIDTH_EM;
   return Math.min(maxSize, Math.floor(width / widthInEm));
 }
 

@@ -10,7 +10,7 @@ type ProgressHeaderProps = {
   /** Zero-based. */
   itemIndex: number;
   itemCount: number;
-  isOnStage?: boolean;
+  isInverse?: boolean;
   /** An additional header control. */
   children?: ReactNode;
 };
@@ -20,13 +20,13 @@ export function ProgressHeader({
   itemName,
   itemIndex,
   itemCount,
-  isOnStage = false,
+  isInverse = false,
   children,
 }: ProgressHeaderProps) {
   return (
     <HeaderRow>
-      <BackButton kind="close" isOnStage={isOnStage} />
-      {!isOnStage && (
+      <BackButton kind="close" isInverse={isInverse} />
+      {!isInverse && (
         <ProgressBar
           fraction={(itemIndex + 1) / itemCount}
           style={styles.bar}
@@ -34,7 +34,7 @@ export function ProgressHeader({
       )}
       <Text
         preset="strong"
-        color={isOnStage ? 'onStage' : 'text'}
+        color={isInverse ? 'onInverse' : 'text'}
         maxScale={1.5}
         aria-label={`${itemName} ${itemIndex + 1} of ${itemCount}`}
       >

@@ -13,10 +13,10 @@ function FocusedStatusBar({ isOverDark }: { isOverDark: boolean }) {
 type ScreenProps = {
   children: ReactNode;
   /**
-   * 'stage' has the dark background. 'banner' is indigo under the status bar
+   * 'inverse' has the dark background. 'banner' is indigo under the status bar
    * and leaves the side and bottom insets to its content.
    */
-  variant?: 'plain' | 'stage' | 'banner';
+  variant?: 'plain' | 'inverse' | 'banner';
 };
 
 /** The root of every screen: background, safe area and status bar style. */
@@ -24,7 +24,7 @@ export function Screen({ children, variant = 'plain' }: ScreenProps) {
   const { colors, isDark } = useTheme();
   const { insets } = useLayout();
   const backgroundColor =
-    variant === 'stage' ? colors.stage : colors.background;
+    variant === 'inverse' ? colors.inverse : colors.background;
   const insetStyle = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,

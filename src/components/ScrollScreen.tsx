@@ -5,7 +5,7 @@ import { useLayout } from '../hooks/useLayout';
 import { SPACING } from '../theme/tokens';
 import { Screen } from './Screen';
 
-export type ScrollScreenProps = {
+type ScrollScreenProps = {
   header: ReactNode;
   children: ReactNode;
   footer?: ReactNode;

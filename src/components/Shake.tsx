@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import type { ViewProps } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,7 +10,7 @@ const KEYFRAME_OFFSETS = [-8, 7, -4, 0];
 const KEYFRAME_DURATION_MS = 60;
 
 /** A view that shakes once on mount. */
-export function Shake({ style, ...viewProps }: ViewProps) {
+export function Shake({ children }: { children: ReactNode }) {
   const offset = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
@@ -24,5 +23,5 @@ export function Shake({ style, ...viewProps }: ViewProps) {
     offset.set(withSequence(...keyframes));
   }, [offset]);
 
-  return <Animated.View style={[style, animatedStyle]} {...viewProps} />;
+  return <Animated.View style={animatedStyle}>{children}</Animated.View>;
 }

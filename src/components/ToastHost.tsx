@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { announceMessage } from '../hooks/useAnnouncement';
 import { useLayout } from '../hooks/useLayout';
@@ -37,6 +38,8 @@ function ToastView({ tone, message }: { tone: Tone; message?: string }) {
   );
 }
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 const TOAST_CONFIG: ToastConfig = {
   error: ({ text1, isVisible }) =>
     isVisible && <ToastView tone="error" message={text1} />,
@@ -44,10 +47,17 @@ const TOAST_CONFIG: ToastConfig = {
     isVisible && <ToastView tone="success" message={text1} />,
 };
 
-/** Mount it once, after the navigator, so that it draws above every screen. */
+/** A toast appears in the host that was mounted last. */
 export function ToastHost() {
   const { insets } = useLayout();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      config={TOAST_CONFIG}
+      topOffset={insets.top + SPACING.sm}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { SPACING } from '../theme/tokens';
 import { useLayout } from './useLayout';
 
 const MAX_CONTENT_WIDTH = 1080;
+const TWO_COLUMN_MIN_WIDTH = 620;
 
 /** Returns the horizontal metrics of a scrolling screen's content. */
 export function useContentMetrics() {
@@ -11,8 +12,13 @@ export function useContentMetrics() {
     MAX_CONTENT_WIDTH,
   );
   const sideMargin = (width - contentWidth) / 2;
+  const hasTwoColumns = contentWidth >= TWO_COLUMN_MIN_WIDTH;
   return {
-    contentWidth,
+    /** Whether `ResponsiveColumns` sets two columns, and the width of each. */
+    hasTwoColumns,
+    columnWidth: hasTwoColumns
+      ? (contentWidth - SPACING.gap) / 2
+      : contentWidth,
     /** The margin inside the safe area. */
     sideMargin,
     /** The same margin, for a view that extends to the edges of the window. */

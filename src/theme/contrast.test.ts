@@ -19,8 +19,8 @@ const BACKGROUNDS_BY_TEXT_ROLE = {
   onPrimary: ['primary'],
   onHeader: ['header', 'headerTint'],
   onHeaderMuted: ['header'],
-  onStage: ['stage', 'stageTint'],
-  onStageMuted: ['stage'],
+  onInverse: ['inverse', 'inverseTint'],
+  onInverseMuted: ['inverse'],
   card: ['errorText'],
 };
 

@@ -41,7 +41,7 @@ export function AbacusLayout({
 }: AbacusLayoutProps) {
   const { spacing } = useLayout();
   const frames = useAbacusFrames();
-  const { instrument, valueHeight } = frames;
+  const { abacus: abacusFrame, valueHeight } = frames;
   const isValueShown = useIsValueShown(abacus);
 
   return (
@@ -63,19 +63,19 @@ export function AbacusLayout({
             {children}
           </ScrollView>
         </View>
-        <View style={[styles.frame, styles.instrument, instrument]}>
+        <View style={[styles.frame, styles.abacus, abacusFrame]}>
           <View style={{ height: valueHeight }}>
             {isValueShown && (
               <AbacusValue
                 controller={abacus.controller}
-                maxWidth={instrument.width}
+                maxWidth={abacusFrame.width}
                 maxSize={Math.floor((valueHeight - 2) / LINE_HEIGHT_RATIO)}
               />
             )}
           </View>
           <Abacus
-            maxWidth={instrument.width}
-            maxHeight={instrument.height - valueHeight}
+            maxWidth={abacusFrame.width}
+            maxHeight={abacusFrame.height - valueHeight}
             {...abacus}
           />
         </View>
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   frame: { position: 'absolute' },
   gutter: { paddingHorizontal: SPACING.gutter },
   prompt: { flexGrow: 1, paddingBottom: SPACING.sm },
-  instrument: { alignItems: 'center', justifyContent: 'center' },
+  abacus: { alignItems: 'center', justifyContent: 'center' },
 });

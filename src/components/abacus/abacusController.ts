@@ -9,7 +9,7 @@ export type AbacusReset = {
   durationMs: number;
 };
 
-export type ColumnReport = {
+type ColumnReport = {
   columnIndex: number;
   /** The revision of the last reset that the column had applied. */
   revision: number;

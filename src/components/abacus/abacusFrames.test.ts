@@ -30,12 +30,12 @@ function areOverlapping(first, second) {
 describe.each([false, true])('with isLeftHanded %s', isLeftHanded => {
   test.each(SIZES)('nothing covers the abacus at %i×%i', (width, height) => {
     const frames = computeFrames(width, height, isLeftHanded);
-    expect(areOverlapping(frames.instrument, frames.panel)).toBe(false);
-    expect(areOverlapping(frames.instrument, frames.controls)).toBe(false);
+    expect(areOverlapping(frames.abacus, frames.panel)).toBe(false);
+    expect(areOverlapping(frames.abacus, frames.controls)).toBe(false);
   });
 });
 
 test('the left-handed landscape layout puts the abacus on the left', () => {
-  const { instrument, panel } = computeFrames(844, 390, true);
-  expect(instrument.left).toBeLessThan(panel.left);
+  const { abacus, panel } = computeFrames(844, 390, true);
+  expect(abacus.left).toBeLessThan(panel.left);
 });

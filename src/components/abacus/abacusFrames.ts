@@ -2,18 +2,18 @@ import type { Layout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/tokens';
 import { getButtonHeight } from '../Button';
 
-export type Frame = {
+type Frame = {
   left: number;
   top: number;
   width: number;
   height: number;
 };
 
-export type AbacusFrames = {
+type AbacusFrames = {
   /** The header and the prompt. It includes a gutter on each side. */
   panel: Frame;
   /** The value, the abacus and its digits. */
-  instrument: Frame;
+  abacus: Frame;
   /** It includes a gutter on each side. */
   controls: Frame;
   valueHeight: number;
@@ -56,7 +56,7 @@ export function computeAbacusFrames(
         width: panelWidth,
         height: controlsHeight,
       },
-      instrument: {
+      abacus: {
         left: isLeftHanded ? SPACING.gap : panelWidth,
         top: SPACING.xs,
         width: width - panelWidth - SPACING.gap,
@@ -66,16 +66,16 @@ export function computeAbacusFrames(
     };
   }
 
-  const instrumentHeight = valueHeight + getPortraitAbacusHeight(layout);
-  const instrumentTop = controlsTop - layout.spacing / 2 - instrumentHeight;
+  const abacusHeight = valueHeight + getPortraitAbacusHeight(layout);
+  const abacusTop = controlsTop - layout.spacing / 2 - abacusHeight;
   return {
-    panel: { left: 0, top: 0, width, height: instrumentTop },
+    panel: { left: 0, top: 0, width, height: abacusTop },
     controls: { left: 0, top: controlsTop, width, height: controlsHeight },
-    instrument: {
+    abacus: {
       left: ABACUS_MARGIN,
-      top: instrumentTop,
+      top: abacusTop,
       width: width - 2 * ABACUS_MARGIN,
-      height: instrumentHeight,
+      height: abacusHeight,
     },
     valueHeight,
   };

@@ -7,7 +7,7 @@ import type { AbacusController } from './abacusController';
 export const MOVE_INTERVAL_MS = 800;
 const MOVE_ANIMATION_MS = 280;
 
-export type MoveSequence = { startValue: number; moves: readonly BeadMove[] };
+type MoveSequence = { startValue: number; moves: readonly BeadMove[] };
 
 type PlaybackOptions = {
   controller: AbacusController;

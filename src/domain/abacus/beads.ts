@@ -95,7 +95,7 @@ export function getTouchMargins(digit: number, beadIndex: number) {
 }
 
 /** 'pushed' is the bead that the finger touches; 'carried' beads move with it. */
-export type TargetRole = 'pushed' | 'carried' | null;
+type TargetRole = 'pushed' | 'carried' | null;
 
 export function getTargetRole(
   digit: number,

@@ -15,13 +15,13 @@ import {
 import type { Geometry } from './geometry';
 
 /** A push of at least this distance completes its move on release. */
-export const COMMIT_DISTANCE = 8;
+const COMMIT_DISTANCE = 8;
 
 /**
  * `digit` is the only committed state. Drags and presses are temporary, so
  * discarding them is all that a cancellation needs.
  */
-export type ColumnState = {
+type ColumnState = {
   digit: number;
   /** The fingers tracked by pan handlers, in touch-down order. */
   drags: Drag[];
@@ -115,7 +115,7 @@ export function reduceColumn(
 }
 
 /** What can be seen and heard of a `ColumnState`. */
-export type ColumnSnapshot = {
+type ColumnSnapshot = {
   digit: number;
   isTouched: boolean;
   /** The position of each bead, from 0 (upper rest) to 1 (lower rest). */

@@ -2,15 +2,15 @@ import { View } from 'react-native';
 import { BannerScreen } from '../../components/BannerScreen';
 import { Grid } from '../../components/Grid';
 import { ProgressBar } from '../../components/ProgressBar';
-import { useColumnMetrics } from '../../components/ResponsiveColumns';
 import { Text } from '../../components/Text';
+import { useContentMetrics } from '../../hooks/useContentMetrics';
 import { useToday } from '../../hooks/useToday';
 import { selectBadges, selectEarnedBadgeCount } from '../../store/badgesSlice';
 import { useAppSelector } from '../../store/hooks';
 import { BadgeCard } from './BadgeCard';
 
 export function BadgesScreen() {
-  const { hasTwoColumns } = useColumnMetrics();
+  const { hasTwoColumns } = useContentMetrics();
   const today = useToday();
   const badges = useAppSelector(selectBadges);
   const earnedCount = useAppSelector(selectEarnedBadgeCount);

@@ -6,7 +6,7 @@ import { ColumnCountControl } from '../../components/ColumnCountControl';
 import { HeaderRow } from '../../components/HeaderRow';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
-import { SPACING } from '../../theme/tokens';
+import { MIN_TARGET_SIZE, SPACING } from '../../theme/tokens';
 import { DecimalCountControl } from './DecimalCountControl';
 import { FreeformValue } from './FreeformValue';
 import type { Freeform } from './useFreeform';
@@ -82,13 +82,13 @@ export function PortraitPanel({ freeform }: { freeform: Freeform }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
   title: { flexGrow: 1 },
-  undo: { minHeight: 44 },
+  undo: { minHeight: MIN_TARGET_SIZE },
   options: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     paddingHorizontal: SPACING.sm,
   },
-  columnOption: { flex: 1, minWidth: 88, gap: SPACING.xs },
+  columnOption: { flex: 1, minWidth: 2 * MIN_TARGET_SIZE, gap: SPACING.xs },
   decimalOption: { flex: 2, gap: SPACING.xs },
   valueCard: { flexGrow: 1, justifyContent: 'center', paddingVertical: 0 },
 });

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { AbacusImage } from '../../components/abacus/AbacusImage';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { useColumnMetrics } from '../../components/ResponsiveColumns';
 import { Text } from '../../components/Text';
+import { useContentMetrics } from '../../hooks/useContentMetrics';
 import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../theme/tokens';
@@ -21,7 +21,7 @@ type HeroCardProps = {
 
 function usePictureSize() {
   const { isTablet, isCompact } = useLayout();
-  const { hasTwoColumns, columnWidth } = useColumnMetrics();
+  const { hasTwoColumns, columnWidth } = useContentMetrics();
   if (isTablet && hasTwoColumns) {
     return { columnCount: 9, maxWidth: columnWidth * 0.9, maxHeight: 280 };
   }
@@ -40,7 +40,7 @@ export function HeroCard({
 }: HeroCardProps) {
   const { abacus } = useTheme();
   const { isTablet } = useLayout();
-  const { hasTwoColumns } = useColumnMetrics();
+  const { hasTwoColumns } = useContentMetrics();
   const pictureSize = usePictureSize();
   const button = (
     <Button

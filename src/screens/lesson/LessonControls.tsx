@@ -7,7 +7,7 @@ import type { LessonPlayer } from './useLessonPlayer';
 export function LessonControls({ player }: { player: LessonPlayer }) {
   const { step, stepIndex, phase, isPassed, dispatch } = player;
   const { isCompact, isLandscape } = useLayout();
-  const hasRoomForIcon = !(isCompact && isLandscape);
+  const isIconVisible = !(isCompact && isLandscape);
   const isDemonstrating = phase === 'demonstrating';
   const icon = isDemonstrating ? 'stop' : 'play';
   const isNextPrimary = step.kind === 'explanation' || isPassed;
@@ -22,7 +22,7 @@ export function LessonControls({ player }: { player: LessonPlayer }) {
       />
       <Button
         label={isDemonstrating ? 'Stop' : 'Show me'}
-        icon={hasRoomForIcon ? icon : undefined}
+        icon={isIconVisible ? icon : undefined}
         isWide
         isDisabled={isNextPrimary}
         onPress={() =>

@@ -1,10 +1,4 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useMemo,
-  useReducer,
-} from 'react';
+import { useEffect, useLayoutEffect, useMemo, useReducer } from 'react';
 import { useAbacus, useAbacusInput } from '../../components/abacus/useAbacus';
 import { useMovePlayback } from '../../components/abacus/useMovePlayback';
 import { createHint } from '../../content/lessons/stepFeedback';
@@ -19,13 +13,9 @@ import { AUTO_CHECK_DELAY_MS } from '../../domain/sessions/problemSource';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useLessonSteps } from '../../hooks/useLessonSteps';
-import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  finishLesson,
-  saveLessonStep,
-  selectLessonProgress,
-} from '../../store/lessonsSlice';
+import { useAppSelector } from '../../store/hooks';
+import { selectLessonProgress } from '../../store/lessonsSlice';
+import { useSavedProgress } from './useSavedProgress';
 
 /** How long the check stays before the next step opens. */
 export const ADVANCE_DELAY_MS = 1100;
@@ -39,36 +29,6 @@ function getTimedEvent({ phase, isOnTarget }: PlayerState) {
   }
   const delayMs = isOnTarget ? AUTO_CHECK_DELAY_MS : HINT_DELAY_MS;
   return { type: 'submit', delayMs } as const;
-}
-
-/** Saves each change of step. At the end, saves the lesson and opens the list. */
-function useSavedProgress(
-  lessonId: string,
-  { steps, stepIndex, phase }: PlayerState,
-) {
-  const appDispatch = useAppDispatch();
-  const navigation = useStackNavigation();
-  const progress = useAppSelector(selectLessonProgress)[lessonId];
-  const isFinished = phase === 'finished';
-
-  const saveProgress = useEffectEvent(() => {
-    if (isFinished) {
-      const badgeIds = appDispatch(finishLesson(lessonId));
-      navigation.popTo('Tutorials', { completion: { lessonId, badgeIds } });
-    } else if (stepIndex !== (progress?.lastStepIndex ?? 0)) {
-      appDispatch(saveLessonStep({ lessonId, stepIndex }));
-    }
-  });
-
-  // Closing while the last step's check is shown still finishes the lesson.
-  const saveOnClose = useEffectEvent(() => {
-    if (phase === 'passed' && stepIndex === steps.length - 1) {
-      appDispatch(finishLesson(lessonId));
-    }
-  });
-
-  useEffect(() => saveProgress(), [stepIndex, isFinished]);
-  useEffect(() => () => saveOnClose(), []);
 }
 
 export function useLessonPlayer(lesson: Lesson) {

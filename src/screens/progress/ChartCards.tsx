@@ -9,6 +9,7 @@ import type {
   SessionPace,
 } from '../../domain/progress/progressSummary';
 import { OPERATION_SYMBOLS } from '../../domain/problems/formatProblem';
+import type { StoredSession } from '../../domain/progress/storedSession';
 import { type Bar, BarChart } from './BarChart';
 
 function createDayBar({ localDate, solvedCount }: DaySummary): Bar {
@@ -21,13 +22,19 @@ function createDayBar({ localDate, solvedCount }: DaySummary): Bar {
   };
 }
 
+function getSessionSymbol({ operation, variant }: StoredSession): string {
+  if (variant === 'readBeads') {
+    return '·';
+  }
+  return operation === 'mixed' ? '±' : OPERATION_SYMBOLS[operation];
+}
+
 function createPaceBar({ session, timePerProblemMs }: SessionPace): Bar {
   const seconds = timePerProblemMs / 1000;
-  const { operation } = session;
   return {
     value: seconds,
     valueText: seconds < 9.95 ? seconds.toFixed(1) : seconds.toFixed(0),
-    axisText: operation === 'mixed' ? '±' : OPERATION_SYMBOLS[operation],
+    axisText: getSessionSymbol(session),
     label: `${describeChoices(session)}: ${formatSeconds(timePerProblemMs)}`,
   };
 }

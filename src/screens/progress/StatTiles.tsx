@@ -2,18 +2,18 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Grid } from '../../components/Grid';
 import { fitFontSize, Numeral } from '../../components/Numeral';
-import { useColumnMetrics } from '../../components/ResponsiveColumns';
 import { Text } from '../../components/Text';
 import { formatAccuracy } from '../../content/sessionText';
 import { formatNumber } from '../../domain/formatNumber';
 import type { ProgressSummary } from '../../domain/progress/progressSummary';
+import { useContentMetrics } from '../../hooks/useContentMetrics';
 import { useLayout } from '../../hooks/useLayout';
 import { SPACING } from '../../theme/tokens';
 
 export function StatTiles({ summary }: { summary: ProgressSummary }) {
   const { currentStreakDays, totals, accuracy } = summary;
   const maxSize = 28 * useLayout().scale;
-  const valueWidth = useColumnMetrics().columnWidth / 3 - 2 * SPACING.gap;
+  const valueWidth = useContentMetrics().columnWidth / 3 - 2 * SPACING.gap;
   const tiles = [
     {
       value: formatNumber(currentStreakDays),

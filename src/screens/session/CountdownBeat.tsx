@@ -6,10 +6,10 @@ import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../theme/tokens';
 
-type CountdownBeatProps = { beat: number; isOnStage?: boolean };
+type CountdownBeatProps = { beat: number; isInverse?: boolean };
 
 /** Small and inside an amber circle, so that it cannot be taken for an operand. */
-export function CountdownBeat({ beat, isOnStage = false }: CountdownBeatProps) {
+export function CountdownBeat({ beat, isInverse = false }: CountdownBeatProps) {
   const { colors } = useTheme();
   const { isCompact, scale } = useLayout();
   const diameter = (isCompact ? 72 : 96) * scale;
@@ -20,7 +20,7 @@ export function CountdownBeat({ beat, isOnStage = false }: CountdownBeatProps) {
   };
   return (
     <View testID="countdown" style={styles.container}>
-      <Text preset="label" color={isOnStage ? 'onStageMuted' : 'mutedText'}>
+      <Text preset="label" color={isInverse ? 'onInverseMuted' : 'mutedText'}>
         Get ready
       </Text>
       <Entrance key={beat} style={[styles.circle, circleStyle]}>

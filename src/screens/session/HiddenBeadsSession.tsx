@@ -1,16 +1,14 @@
 import { AbacusLayout } from '../../components/abacus/AbacusLayout';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Text } from '../../components/Text';
 import { VARIANT_NAMES } from '../../content/sessionText';
 import {
   getQuotientUnitColumn,
   isAcceptedValue,
 } from '../../domain/problems/acceptedValues';
+import { AnswerButtons } from './AnswerButtons';
 import { AnswerFeedback } from './AnswerFeedback';
-import { ClearButton } from './ClearButton';
 import { ColumnComparison } from './ColumnComparison';
-import { MissButtons } from './MissButtons';
 import { ProblemCard } from './ProblemCard';
 import { SessionHeader } from './SessionHeader';
 import { useDiagnosis } from './useDiagnosis';
@@ -30,7 +28,6 @@ export function HiddenBeadsSession({ session }: { session: Session }) {
   const visibility = variant === 'faintBeads' ? 'faint' : 'hidden';
   const controller = useSessionAbacus(session);
   const diagnosis = useDiagnosis(session);
-  const stateKey = `${problemIndex}-${status}`;
   useProblemAnnouncement(session);
 
   function revealBeads() {
@@ -38,41 +35,10 @@ export function HiddenBeadsSession({ session }: { session: Session }) {
     session.submitAnswer(value, isAcceptedValue(problem, value));
   }
 
-  function retryFromZero() {
-    controller.setValue(0);
-    session.retryProblem();
-  }
-
-  function renderButtons() {
-    switch (status) {
-      case 'rejected':
-        return (
-          <MissButtons
-            onSkip={session.advanceProblem}
-            onRetry={retryFromZero}
-          />
-        );
-      case 'accepted':
-        return <Button label="Next" isWide onPress={session.advanceProblem} />;
-      default:
-        return (
-          <>
-            <Button
-              label="Skip"
-              variant="secondary"
-              onPress={session.advanceProblem}
-            />
-            <ClearButton controller={controller} />
-            <Button label="Reveal" icon="eye" isWide onPress={revealBeads} />
-          </>
-        );
-    }
-  }
-
   return (
     <AbacusLayout
       header={<SessionHeader session={session} />}
-      promptKey={stateKey}
+      promptKey={`${problemIndex}-${status}`}
       abacus={{
         controller,
         visibility: diagnosis ? 'visible' : visibility,
@@ -85,9 +51,13 @@ export function HiddenBeadsSession({ session }: { session: Session }) {
         quotientColumnIndex: getQuotientUnitColumn(problem),
       }}
       controls={
-        <ButtonRow stateKey={stateKey} isDebouncedOnMount>
-          {renderButtons()}
-        </ButtonRow>
+        <AnswerButtons
+          session={session}
+          controller={controller}
+          submitButton={
+            <Button label="Reveal" icon="eye" isWide onPress={revealBeads} />
+          }
+        />
       }
     >
       {diagnosis ? (

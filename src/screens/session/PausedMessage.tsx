@@ -1,17 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 
-type PausedMessageProps = { message: string; isOnStage?: boolean };
+type PausedMessageProps = { message: string; isInverse?: boolean };
 
-export function PausedMessage({ message, isOnStage }: PausedMessageProps) {
+export function PausedMessage({ message, isInverse }: PausedMessageProps) {
   return (
     <View style={styles.container}>
-      <Text preset="heading" color={isOnStage ? 'onStage' : 'text'}>
+      <Text preset="heading" color={isInverse ? 'onInverse' : 'text'}>
         Paused
       </Text>
       <Text
         preset="bodySmall"
-        color={isOnStage ? 'onStageMuted' : 'mutedText'}
+        color={isInverse ? 'onInverseMuted' : 'mutedText'}
         isCentered
       >
         {message}

@@ -6,16 +6,14 @@ import {
   useAbacusValue,
 } from '../../components/abacus/useAbacus';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { TextButton } from '../../components/TextButton';
 import {
   getQuotientUnitColumn,
   isAcceptedValue,
 } from '../../domain/problems/acceptedValues';
+import { AnswerButtons } from './AnswerButtons';
 import { AnswerFeedback } from './AnswerFeedback';
-import { ClearButton } from './ClearButton';
 import { CorrectChip } from './CorrectChip';
-import { MissButtons } from './MissButtons';
 import { ProblemCard } from './ProblemCard';
 import { SessionHeader } from './SessionHeader';
 import { useDiagnosis } from './useDiagnosis';
@@ -36,7 +34,6 @@ export function RelaxSession({ session }: { session: Session }) {
   const { problem, problemIndex, status } = session;
   const controller = useSessionAbacus(session);
   const diagnosis = useDiagnosis(session);
-  const stateKey = `${problemIndex}-${status}`;
   useProblemAnnouncement(session);
 
   // Correcting the marked columns is a retry that keeps the other beads.
@@ -51,39 +48,23 @@ export function RelaxSession({ session }: { session: Session }) {
     session.checkAnswer(value, isAcceptedValue(problem, value));
   }
 
-  function retryFromZero() {
-    controller.setValue(0);
-    session.retryProblem();
-  }
-
   return (
     <AbacusLayout
       header={<SessionHeader session={session} />}
-      promptKey={stateKey}
+      promptKey={`${problemIndex}-${status}`}
       abacus={{
         controller,
         errorColumns: diagnosis?.wrongColumnIndexes,
         quotientColumnIndex: getQuotientUnitColumn(problem),
       }}
       controls={
-        <ButtonRow stateKey={stateKey} isDebouncedOnMount>
-          {diagnosis ? (
-            <MissButtons
-              onSkip={session.advanceProblem}
-              onRetry={retryFromZero}
-            />
-          ) : (
-            <>
-              <Button
-                label="Skip"
-                variant="secondary"
-                onPress={session.advanceProblem}
-              />
-              <ClearButton controller={controller} />
-              <CheckButton controller={controller} onPress={checkBeads} />
-            </>
-          )}
-        </ButtonRow>
+        <AnswerButtons
+          session={session}
+          controller={controller}
+          submitButton={
+            <CheckButton controller={controller} onPress={checkBeads} />
+          }
+        />
       }
     >
       {diagnosis ? (

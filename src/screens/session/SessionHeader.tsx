@@ -1,15 +1,15 @@
 import { ProgressHeader } from '../../components/ProgressHeader';
 import type { Session } from './useSession';
 
-type SessionHeaderProps = { session: Session; isOnStage?: boolean };
+type SessionHeaderProps = { session: Session; isInverse?: boolean };
 
-export function SessionHeader({ session, isOnStage }: SessionHeaderProps) {
+export function SessionHeader({ session, isInverse }: SessionHeaderProps) {
   return (
     <ProgressHeader
       itemName="Problem"
       itemIndex={session.problemIndex}
       itemCount={session.problems.length}
-      isOnStage={isOnStage}
+      isInverse={isInverse}
     />
   );
 }

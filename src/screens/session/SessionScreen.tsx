@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 import type { SessionPlan } from '../../domain/sessions/setup';
 import { isFlashed } from '../../domain/sessions/setupRules';
 import { ChallengeSession } from './challenge/ChallengeSession';
@@ -22,8 +23,10 @@ function getSessionComponent({ mode, setup }: SessionPlan) {
 export function SessionScreen({
   route,
 }: StaticScreenProps<{ plan: SessionPlan }>) {
-  const session = useSession(route.params.plan);
-  const SessionComponent = getSessionComponent(session.plan);
+  // Two openers pressed at once change the params after the problems are created.
+  const [plan] = useState(route.params.plan);
+  const session = useSession(plan);
+  const SessionComponent = getSessionComponent(plan);
   return (
     <>
       <SessionComponent session={session} />

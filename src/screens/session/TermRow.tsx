@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Numeral } from '../../components/Numeral';
+import { Numeral, TABULAR_WIDTH_EM } from '../../components/Numeral';
 import { formatNumber } from '../../domain/formatNumber';
 import type { Term } from '../../domain/problems/formatProblem';
 import type { ColorRole } from '../../theme/palettes';
-
-const CHARACTER_WIDTH_EM = 0.6;
 
 type TermRowProps = {
   term: Term;
@@ -19,7 +17,7 @@ export function TermRow({ term, terms, size, color }: TermRowProps) {
   const widestText = formatNumber(
     Math.max(...terms.map(({ magnitude }) => magnitude)),
   );
-  const minWidth = (widestText.length + 1.6) * CHARACTER_WIDTH_EM * size;
+  const minWidth = (widestText.length + 1.6) * TABULAR_WIDTH_EM * size;
   return (
     <View style={[styles.row, { minWidth }]}>
       <Numeral size={size} color={color}>

@@ -3,10 +3,10 @@ import { AbacusImage } from '../../components/abacus/AbacusImage';
 import { Card, getCardPadding } from '../../components/Card';
 import { CardHeading } from '../../components/CardHeading';
 import { Grid } from '../../components/Grid';
-import { useColumnMetrics } from '../../components/ResponsiveColumns';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { THEME_IDS } from '../../domain/settings';
+import { useContentMetrics } from '../../hooks/useContentMetrics';
 import { useLayout } from '../../hooks/useLayout';
 import { useSetting } from '../../hooks/useSetting';
 import { useTheme } from '../../hooks/useTheme';
@@ -25,7 +25,7 @@ export function ThemeCard() {
   const dispatch = useAppDispatch();
   const selectedId = useSetting('themeId');
   const gridWidth =
-    useColumnMetrics().columnWidth - 2 * getCardPadding(useLayout());
+    useContentMetrics().columnWidth - 2 * getCardPadding(useLayout());
   const previewWidth =
     gridWidth / GRID_COLUMN_COUNT - 2 * (OPTION_PADDING + OPTION_BORDER_WIDTH);
   const selectedStyle = {

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { BeadPattern } from '../../components/abacus/BeadPattern';
 import { Card, getCardPadding } from '../../components/Card';
 import { ProblemText } from '../../components/ProblemText';
-import { useColumnMetrics } from '../../components/ResponsiveColumns';
 import { Text } from '../../components/Text';
 import { createRandom } from '../../domain/random';
 import { generateSetupProblem } from '../../domain/sessions/problemSource';
 import { isReadingDrill } from '../../domain/sessions/setupRules';
+import { useContentMetrics } from '../../hooks/useContentMetrics';
 import { useLayout } from '../../hooks/useLayout';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
@@ -26,14 +26,14 @@ export function SampleCard({ mode, setup }: Omit<SetupFormProps, 'onChange'>) {
     () => generateSetupProblem(mode, setup, columnCount, createRandom(seed)),
     [mode, setup, columnCount, seed],
   );
-  const maxWidth = useColumnMetrics().columnWidth - 2 * getCardPadding(layout);
+  const maxWidth = useContentMetrics().columnWidth - 2 * getCardPadding(layout);
   const figureHeight = (layout.isCompact ? 60 : 76) * layout.scale;
   const omittedCount = problem.operands.length - MAX_SAMPLE_OPERAND_COUNT;
   const operands = problem.operands.slice(0, MAX_SAMPLE_OPERAND_COUNT);
 
   return (
-    <Card accessible style={[styles.card, { backgroundColor: colors.stage }]}>
-      <Text preset="label" color="onStageMuted">
+    <Card accessible style={[styles.card, { backgroundColor: colors.inverse }]}>
+      <Text preset="label" color="onInverseMuted">
         {omittedCount > 0
           ? 'Problems begin like this'
           : 'Problems look like this'}
@@ -51,7 +51,7 @@ export function SampleCard({ mode, setup }: Omit<SetupFormProps, 'onChange'>) {
             problem={{ ...problem, operands }}
             maxWidth={maxWidth}
             maxSize={figureHeight * 0.62}
-            color="onStage"
+            color="onInverse"
           />
         )}
       </View>

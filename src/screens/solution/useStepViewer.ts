@@ -7,7 +7,7 @@ import { solveProblem } from '../../domain/solver/solveProblem';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 
 /** The time for reading a step's text during continuous play, after its last move. */
-export const READING_DELAY_MS = 2000;
+const READING_DELAY_MS = 2000;
 
 /** 'stepping' animates the current step only; 'playing' continues to the end. */
 type ViewerMode = 'stepping' | 'playing' | 'paused';

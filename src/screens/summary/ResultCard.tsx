@@ -3,7 +3,6 @@ import { Card } from '../../components/Card';
 import { Entrance } from '../../components/Entrance';
 import { Medal } from '../../components/Medal';
 import { Numeral } from '../../components/Numeral';
-import { useColumnMetrics } from '../../components/ResponsiveColumns';
 import { Text } from '../../components/Text';
 import { listBadges } from '../../content/badges';
 import {
@@ -14,6 +13,7 @@ import {
 } from '../../content/sessionText';
 import { createStoredSession } from '../../domain/progress/storedSession';
 import { getAccuracy, type SessionResult } from '../../domain/sessions/result';
+import { useContentMetrics } from '../../hooks/useContentMetrics';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -52,7 +52,7 @@ type ResultCardProps = {
 export function ResultCard({ result, awards, headline }: ResultCardProps) {
   const { colors } = useTheme();
   const { isCompact, scale } = useLayout();
-  const { hasTwoColumns } = useColumnMetrics();
+  const { hasTwoColumns } = useContentMetrics();
   const navigation = useStackNavigation();
   const session = createStoredSession(result);
   const { correctCount, totalCount, solvingTimeMs } = session;
@@ -87,8 +87,7 @@ export function ResultCard({ result, awards, headline }: ResultCardProps) {
         />
         {correctCount === 0 && (
           <Text preset="bodySmall" color="mutedText" isCentered>
-            Everyone starts somewhere. A lesson or a lower level will get you
-            going.
+            Everyone starts somewhere. A lesson will get you going.
           </Text>
         )}
       </View>

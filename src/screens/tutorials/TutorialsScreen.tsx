@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
-import { useColumnMetrics } from '../../components/ResponsiveColumns';
 import { getLesson, LESSONS } from '../../content/lessons/lessons';
 import { findRecommendedLesson } from '../../domain/lessons/lessonStatus';
+import { useContentMetrics } from '../../hooks/useContentMetrics';
 import { useLayout } from '../../hooks/useLayout';
 import { useAppSelector } from '../../store/hooks';
 import { selectLessonProgress } from '../../store/lessonsSlice';
@@ -20,7 +20,7 @@ export function TutorialsScreen({ route }: StaticScreenProps<TutorialsParams>) {
   const recommendedLesson = findRecommendedLesson(LESSONS, progressById);
   const finishedLesson = completion && getLesson(completion.lessonId);
   const { isLandscape } = useLayout();
-  const { hasTwoColumns } = useColumnMetrics();
+  const { hasTwoColumns } = useContentMetrics();
   const Sections =
     hasTwoColumns && isLandscape ? SectionPanes : SectionAccordion;
 

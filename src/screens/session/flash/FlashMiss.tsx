@@ -3,13 +3,11 @@ import { BeadPattern } from '../../../components/abacus/BeadPattern';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
-import {
-  ResponsiveColumns,
-  useColumnMetrics,
-} from '../../../components/ResponsiveColumns';
+import { ResponsiveColumns } from '../../../components/ResponsiveColumns';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { describeMiss } from '../../../content/sessionText';
 import { formatNumber } from '../../../domain/formatNumber';
+import { useContentMetrics } from '../../../hooks/useContentMetrics';
 import { useLayout } from '../../../hooks/useLayout';
 import { MissButtons } from '../MissButtons';
 import { SessionHeader } from '../SessionHeader';
@@ -19,7 +17,7 @@ import { RunningTotals } from './RunningTotals';
 export function FlashMiss({ session }: { session: Session }) {
   const { problem, submittedValue } = session;
   const { height } = useLayout();
-  const { columnWidth } = useColumnMetrics();
+  const { columnWidth } = useContentMetrics();
 
   return (
     <ScrollScreen

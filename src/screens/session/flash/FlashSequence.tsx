@@ -67,7 +67,7 @@ export function FlashSequence({
 
   return (
     <>
-      <View style={styles.stage}>
+      <View style={styles.display}>
         {isBeadPattern && (
           <FlashedBeads
             value={problem.answer}
@@ -77,10 +77,10 @@ export function FlashSequence({
           />
         )}
         {cue?.kind === 'countdown' && (
-          <CountdownBeat beat={cue.beat} isOnStage />
+          <CountdownBeat beat={cue.beat} isInverse />
         )}
         {text && (
-          <Numeral testID="flash-number" size={size} color="onStage">
+          <Numeral testID="flash-number" size={size} color="onInverse">
             {text}
           </Numeral>
         )}
@@ -89,7 +89,7 @@ export function FlashSequence({
         {!isBeadPattern &&
           texts.map((_, operandIndex) => {
             const isShown = operandIndex < countShownOperands(cue);
-            const color = isShown ? colors.highlight : colors.stageTint;
+            const color = isShown ? colors.highlight : colors.inverseTint;
             return (
               <View
                 key={operandIndex}
@@ -103,7 +103,7 @@ export function FlashSequence({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  display: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
   dot: { width: 11, height: 11, borderRadius: RADIUS.pill },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Session } from '../useSession';
 import { FlashAnswer } from './FlashAnswer';
 import { FlashMiss } from './FlashMiss';
-import { FlashStage } from './FlashStage';
+import { FlashDisplay } from './FlashDisplay';
 
 /** The 'flash' and 'readBeads' variants of Anzan. */
 export function FlashSession({ session }: { session: Session }) {
@@ -17,6 +17,9 @@ export function FlashSession({ session }: { session: Session }) {
     return <FlashMiss session={session} />;
   }
   return (
-    <FlashStage session={session} onFinish={() => setFlashedKey(attemptKey)} />
+    <FlashDisplay
+      session={session}
+      onFinish={() => setFlashedKey(attemptKey)}
+    />
   );
 }

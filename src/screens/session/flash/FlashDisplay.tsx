@@ -10,25 +10,25 @@ import { SessionHeader } from '../SessionHeader';
 import type { Session } from '../useSession';
 import { FlashSequence } from './FlashSequence';
 
-type FlashStageProps = { session: Session; onFinish: () => void };
+type FlashDisplayProps = { session: Session; onFinish: () => void };
 
 /** The dark screen. An interruption unmounts the sequence, so it starts again. */
-export function FlashStage({ session, onFinish }: FlashStageProps) {
+export function FlashDisplay({ session, onFinish }: FlashDisplayProps) {
   const { spacing } = useLayout();
   useAnnouncement(
     getJustSolvedRecord(session) ? 'Correct. Get ready' : 'Get ready',
   );
   return (
-    <Screen variant="stage">
+    <Screen variant="inverse">
       <View style={[styles.header, { paddingTop: spacing }]}>
-        <SessionHeader session={session} isOnStage />
+        <SessionHeader session={session} isInverse />
         <View style={[styles.chip, { top: spacing }]}>
           <CorrectChip session={session} />
         </View>
       </View>
       {session.isInterrupted ? (
         <View style={styles.paused}>
-          <PausedMessage message="The numbers will start again." isOnStage />
+          <PausedMessage message="The numbers will start again." isInverse />
         </View>
       ) : (
         <FlashSequence
