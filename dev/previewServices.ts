@@ -14,16 +14,24 @@ const readOnlyStore: Store = {
   set: key => Promise.reject(new Error(`?failWrites rejected key "${key}"`)),
 };
 
-/** `query` takes `seed=<integer>` for repeatable problems, and `failWrites`. */
+function selectSeedSource(query: URLSearchParams): Services['createSeed'] {
+  if (query.has('crash')) {
+    return () => {
+      throw new Error('?crash makes createSeed throw.');
+    };
+  }
+  return query.has('seed') ? () => Number(query.get('seed')) : createSeed;
+}
+
+/** The parameters of `query` are listed in docs/architecture.md. */
 export function createPreviewServices(query: URLSearchParams): Services {
   const appActivity = createAppActivity();
-  const seed = query.get('seed');
   return {
     store: query.has('failWrites') ? readOnlyStore : asyncStore,
     clock: systemClock,
     sound: createSound({ click, success, error }, appActivity),
     vibration: createFakeFeedback(),
     appActivity,
-    createSeed: seed === null ? createSeed : () => Number(seed),
+    createSeed: selectSeedSource(query),
   };
 }

@@ -28,7 +28,6 @@ import { createFakeStore } from '../test/fakes/fakeStore';
 
 const SEED = 7;
 const DAY_COUNT = 24;
-const DONE_LESSON_COUNT = 10;
 /** The days without practice, counted back from today. */
 const INACTIVE_DAYS_AGO = [4, 13, 14, 20];
 const SKIP_PROBABILITY = 0.03;
@@ -115,7 +114,11 @@ function simulateSession(
 }
 
 /** Replaces the lessons, sessions, bests and badges in `store` with weeks that end at `now`. */
-export async function writeSampleProgress(store: Store, now: Date) {
+export async function writeSampleProgress(
+  store: Store,
+  now: Date,
+  doneLessonCount: number,
+) {
   const memoryStore = createFakeStore();
   const appStore = await createAppStore({
     store: memoryStore,
@@ -124,8 +127,8 @@ export async function writeSampleProgress(store: Store, now: Date) {
   });
   const getRandom = createRandom(SEED);
 
-  LESSONS.slice(0, DONE_LESSON_COUNT + 1).forEach(({ id }, lessonIndex) => {
-    if (lessonIndex < DONE_LESSON_COUNT) {
+  LESSONS.slice(0, doneLessonCount + 1).forEach(({ id }, lessonIndex) => {
+    if (lessonIndex < doneLessonCount) {
       appStore.dispatch(finishLesson(id));
     } else {
       appStore.dispatch(saveLessonStep({ lessonId: id, stepIndex: 2 }));

@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import {
   chooseOptions,
   openCard,
@@ -6,6 +6,7 @@ import {
   pressButton,
   setBeads,
 } from './support/app';
+import { test } from './support/consoleProblems';
 import { createTouchscreen, getCenter } from './support/touchscreen';
 
 const UP = { y: -30 };
@@ -180,4 +181,12 @@ test('the value survives a reload', async ({ page }) => {
   await page.reload();
   await openCard(page, 'freeform');
   await expect(value).toHaveText('907');
+});
+
+test('Undo works right after a fast swipe', async ({ page }) => {
+  await setBeads(page, 208);
+  const beam = page.getByTestId('abacus-beam');
+  await touchscreen.dragTargets([[beam, { x: 150 }]]);
+  await pressButton(page, 'Undo');
+  await expect(value).toHaveText('208');
 });

@@ -40,6 +40,24 @@ export const GENERAL_SCENES: Scene[] = [
     },
   },
   {
+    name: 'all-lessons-done',
+    query: 'sample=38',
+    async run(page, capture) {
+      await page.getByTestId('tab-home').waitFor();
+      await capture('home');
+      await openCard(page, 'tutorials');
+      await capture('tutorials');
+    },
+  },
+  {
+    name: 'error',
+    query: 'crash',
+    async run(page, capture) {
+      await openCard(page, 'relax');
+      await capture('screen');
+    },
+  },
+  {
     name: 'settings',
     async run(page, capture) {
       await openTab(page, 'settings');
