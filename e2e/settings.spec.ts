@@ -1,7 +1,14 @@
 import { expect } from '@playwright/test';
 import { THEMES } from '../src/theme/themes';
-import { chooseOptions, openCard, openTab } from './support/app';
+import {
+  chooseOptions,
+  getButton,
+  openCard,
+  openTab,
+  pressButton,
+} from './support/app';
 import { test } from './support/consoleProblems';
+import { getCenter } from './support/touchscreen';
 
 test('the theme survives a reload', async ({ page }) => {
   await page.goto('/');
@@ -29,4 +36,20 @@ test('the setup choices survive a reload', async ({ page }) => {
   for (const name of optionNames) {
     await expect(page.getByRole('radio', { name })).toBeChecked();
   }
+});
+
+test('a double tap on a dialog button changes no setting', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/');
+  await openTab(page, 'settings');
+  await pressButton(page, 'Reset progress');
+  await getButton(page, 'Cancel').tap({ trial: true });
+  const { x, y } = await getCenter(getButton(page, 'Cancel'));
+  await page.clock.pauseAt(Date.now() + 60000);
+
+  await page.touchscreen.tap(x, y);
+  await getButton(page, 'Cancel').waitFor({ state: 'detached' });
+  await page.touchscreen.tap(x, y);
+
+  await expect(page.getByRole('switch', { checked: true })).toHaveCount(5);
 });

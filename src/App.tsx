@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { AppearanceProvider } from './components/AppearanceProvider';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { showToast, ToastHost } from './components/ToastHost';
+import { TouchBlocker } from './components/TouchBlocker';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigation } from './navigation/RootNavigation';
 import type { Services } from './services/types';
@@ -34,7 +35,9 @@ export function App({ services }: { services: Services }) {
             <Provider store={appStore}>
               <AppearanceProvider>
                 <ErrorBoundary>
-                  <RootNavigation />
+                  <TouchBlocker>
+                    <RootNavigation />
+                  </TouchBlocker>
                 </ErrorBoundary>
                 <ToastHost />
               </AppearanceProvider>

@@ -1,3 +1,4 @@
+import { useContext, useLayoutEffect } from 'react';
 import { Modal } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { CenteredScrollView } from './CenteredScrollView';
@@ -5,6 +6,7 @@ import { Entrance } from './Entrance';
 import { MessageCard, type MessageCardProps } from './MessageCard';
 import { PressDebounce } from './PressDebounce';
 import { ToastHost } from './ToastHost';
+import { BlockTouchesContext } from './TouchBlocker';
 
 type DialogProps = MessageCardProps & {
   /** Called for Android's Back. */
@@ -14,6 +16,11 @@ type DialogProps = MessageCardProps & {
 /** Visible for as long as it is mounted. */
 export function Dialog({ onDismiss, ...cardProps }: DialogProps) {
   const { colors } = useTheme();
+  const blockTouches = useContext(BlockTouchesContext);
+
+  // The second half of a double tap on a button would reach the screen below.
+  useLayoutEffect(() => () => blockTouches(), [blockTouches]);
+
   return (
     <Modal
       transparent

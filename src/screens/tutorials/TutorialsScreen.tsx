@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
+import { PressDebounce } from '../../components/PressDebounce';
 import { getLesson, LESSONS } from '../../content/lessons/lessons';
 import { findRecommendedLesson } from '../../domain/lessons/lessonStatus';
 import { useContentMetrics } from '../../hooks/useContentMetrics';
@@ -26,12 +27,14 @@ export function TutorialsScreen({ route }: StaticScreenProps<TutorialsParams>) {
 
   return (
     <>
-      <Sections
-        // After each finished lesson, the list opens on what has changed.
-        key={`${finishedLesson?.id}-${recommendedLesson?.id}`}
-        recommendedLesson={recommendedLesson}
-        finishedLesson={finishedLesson}
-      />
+      <PressDebounce isDebouncedOnMount>
+        <Sections
+          // After each finished lesson, the list opens on what has changed.
+          key={`${finishedLesson?.id}-${recommendedLesson?.id}`}
+          recommendedLesson={recommendedLesson}
+          finishedLesson={finishedLesson}
+        />
+      </PressDebounce>
       {completion && completion !== dismissedCompletion && (
         <CompletionDialog
           completion={completion}
