@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useContentMetrics } from '../hooks/useContentMetrics';
+import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { Screen } from './Screen';
@@ -10,8 +11,11 @@ type BannerScreenProps = { banner: ReactNode; children: ReactNode };
 /** A tab screen: an indigo banner that scrolls with the cards below it. */
 export function BannerScreen({ banner, children }: BannerScreenProps) {
   const { colors, shadows } = useTheme();
+  const { insets } = useLayout();
   const { edgePadding } = useContentMetrics();
   const bannerStyle = {
+    // A tall status bar already provides the space above the title.
+    paddingTop: Math.max(SPACING.xs, SPACING.gutter - insets.top / 4),
     backgroundColor: colors.header,
     boxShadow: shadows.raised,
   };
@@ -29,10 +33,9 @@ export function BannerScreen({ banner, children }: BannerScreenProps) {
 const styles = StyleSheet.create({
   banner: {
     gap: SPACING.gap,
-    paddingTop: SPACING.gutter,
-    paddingBottom: 20,
+    paddingBottom: SPACING.gutter,
     borderBottomLeftRadius: RADIUS.header,
     borderBottomRightRadius: RADIUS.header,
   },
-  content: { gap: SPACING.gap, paddingVertical: SPACING.gutter },
+  content: { gap: SPACING.gap, paddingVertical: SPACING.gap },
 });

@@ -13,7 +13,12 @@ function useCardStyle() {
   const padding = getCardPadding(useLayout());
   return [
     styles.card,
-    { padding, backgroundColor: colors.card, boxShadow: shadows.card },
+    {
+      paddingHorizontal: padding,
+      paddingVertical: padding,
+      backgroundColor: colors.card,
+      boxShadow: shadows.card,
+    },
   ];
 }
 

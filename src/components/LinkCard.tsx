@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap,
+    paddingVertical: SPACING.gap,
   },
   text: { flex: 1 },
 });

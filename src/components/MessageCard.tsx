@@ -9,6 +9,8 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 const MAX_WIDTH = 380;
+/** A lower window omits the icon, so that the buttons stay in view. */
+const MIN_HEIGHT_WITH_ICON = 350;
 
 export type MessageCardProps = {
   icon: IconName;
@@ -27,21 +29,25 @@ export function MessageCard({
   message,
   children,
 }: MessageCardProps) {
-  const { isCompact, scale } = useLayout();
+  const { isCompact, height, scale } = useLayout();
+  const padding = isCompact ? SPACING.gutter : SPACING.lg;
   const cardStyle = {
     maxWidth: MAX_WIDTH * scale,
-    padding: isCompact ? SPACING.gutter : SPACING.lg,
+    paddingHorizontal: padding,
+    paddingVertical: padding,
   };
   return (
     // A flattened card would be painted over a child with a negative zIndex.
     <Card collapsable={false} style={[styles.card, cardStyle]}>
       <View style={styles.heading}>
-        <IconTile
-          icon={icon}
-          accent={accent}
-          size={isCompact ? 48 : 68}
-          isRound
-        />
+        {height >= MIN_HEIGHT_WITH_ICON && (
+          <IconTile
+            icon={icon}
+            accent={accent}
+            size={isCompact ? 48 : 68}
+            isRound
+          />
+        )}
         <Text preset="titleLarge" role="heading" isCentered>
           {title}
         </Text>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useLayout } from '../hooks/useLayout';
+import { type Layout, useLayout } from '../hooks/useLayout';
 import { SPACING } from '../theme/tokens';
+import type { TextPreset } from '../theme/typography';
 import { Card } from './Card';
 import { RichText } from './RichText';
 import { Text } from './Text';
@@ -12,6 +13,16 @@ export function useStepProblemSize(): number {
   const { isCompact, isLandscape, scale } = useLayout();
   const compactSize = isLandscape ? 30 : 20;
   return isCompact ? compactSize : 42 * scale;
+}
+
+function getTextPreset(layout: Layout, isTextLarge: boolean): TextPreset {
+  if (layout.isCompact) {
+    return 'bodySmall';
+  }
+  if (layout.isTablet && layout.isLandscape) {
+    return 'bodyExtraLarge';
+  }
+  return isTextLarge ? 'bodyLarge' : 'body';
 }
 
 type StepCardProps = {
@@ -37,21 +48,26 @@ export function StepCard({
   isTextLarge = false,
   children,
 }: StepCardProps) {
-  const { isCompact, isLandscape } = useLayout();
+  const layout = useLayout();
+  const { isCompact, isLandscape } = layout;
   const isHeaderInline = isCompact && !isLandscape;
-  const regularPreset = isTextLarge ? 'bodyLarge' : 'body';
   useAnnouncement(announcement);
   return (
-    <Card style={[styles.card, isCompact && styles.compact]}>
+    <Card
+      style={[
+        styles.card,
+        isCompact && styles.compact,
+        isLandscape &&
+          (layout.isTablet ? styles.tabletLandscape : styles.landscape),
+      ]}
+    >
       <View style={isHeaderInline ? styles.inlineHeader : styles.header}>
         <Text preset="label" color="mutedText" role="heading">
           {heading}
         </Text>
         {figure}
       </View>
-      <RichText preset={isCompact ? 'bodySmall' : regularPreset}>
-        {text}
-      </RichText>
+      <RichText preset={getTextPreset(layout, isTextLarge)}>{text}</RichText>
       {children}
     </Card>
   );
@@ -67,5 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  landscape: { flexGrow: 1, justifyContent: 'center', gap: 6 },
+  tabletLandscape: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg },
   compact: { gap: 2, paddingVertical: SPACING.sm },
 });

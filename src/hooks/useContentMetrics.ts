@@ -1,15 +1,18 @@
+import { createContext, useContext } from 'react';
 import { SPACING } from '../theme/tokens';
 import { useLayout } from './useLayout';
 
 const MAX_CONTENT_WIDTH = 1080;
 const TWO_COLUMN_MIN_WIDTH = 620;
 
+export const MaxContentWidthContext = createContext(MAX_CONTENT_WIDTH);
+
 /** Returns the horizontal metrics of a scrolling screen's content. */
 export function useContentMetrics() {
   const { width, scale, insets } = useLayout();
   const contentWidth = Math.min(
     width - 2 * SPACING.gutter * scale,
-    MAX_CONTENT_WIDTH,
+    useContext(MaxContentWidthContext),
   );
   const sideMargin = (width - contentWidth) / 2;
   const hasTwoColumns = contentWidth >= TWO_COLUMN_MIN_WIDTH;

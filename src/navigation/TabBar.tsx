@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs + 1,
   },
   landscapeTab: { flexDirection: 'row', gap: SPACING.sm },
 });

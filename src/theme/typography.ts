@@ -26,6 +26,7 @@ export const TEXT_PRESETS = {
   bodySmall: { fontFamily: FONTS.semiBold, fontSize: 14, maxScale: 2 },
   body: { fontFamily: FONTS.semiBold, fontSize: 16, maxScale: 2 },
   bodyLarge: { fontFamily: FONTS.semiBold, fontSize: 18, maxScale: 2 },
+  bodyExtraLarge: { fontFamily: FONTS.semiBold, fontSize: 22, maxScale: 2 },
   strong: { fontFamily: FONTS.bold, fontSize: 16, maxScale: 2 },
   button: { fontFamily: FONTS.extraBold, fontSize: 17, maxScale: 1.5 },
   title: { fontFamily: FONTS.extraBold, fontSize: 18, maxScale: 2 },

@@ -42,7 +42,12 @@ export function PortraitPanel({ freeform }: { freeform: Freeform }) {
           />
         )}
       </HeaderRow>
-      <Card style={[styles.options, { paddingVertical: spacing }]}>
+      <Card
+        style={[
+          styles.options,
+          { paddingHorizontal: spacing, paddingVertical: spacing },
+        ]}
+      >
         <View style={styles.columnOption}>
           <Text
             preset="label"
@@ -86,7 +91,6 @@ const styles = StyleSheet.create({
   options: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    paddingHorizontal: SPACING.sm,
   },
   columnOption: { flex: 1, minWidth: 2 * MIN_TARGET_SIZE, gap: SPACING.xs },
   decimalOption: { flex: 2, gap: SPACING.xs },

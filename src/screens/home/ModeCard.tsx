@@ -3,7 +3,9 @@ import { TouchableCard } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../hooks/useLayout';
 import type { Accent } from '../../theme/palettes';
+import { SPACING } from '../../theme/tokens';
 
 type ModeCardProps = {
   testID: string;
@@ -21,15 +23,17 @@ export function ModeCard({
   caption,
   ...touchableProps
 }: ModeCardProps) {
+  const { isCompact, isLandscape } = useLayout();
+  const isRow = isCompact && isLandscape;
   return (
     <TouchableCard
       label={title}
       accessibilityHint={caption}
-      style={styles.card}
+      style={[styles.card, isRow && styles.row]}
       {...touchableProps}
     >
       <IconTile icon={icon} accent={accent} />
-      <View>
+      <View style={isRow && styles.rowText}>
         <Text preset="title" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
@@ -42,5 +46,12 @@ export function ModeCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
+  card: { flexGrow: 1, paddingVertical: SPACING.gap },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+  },
+  rowText: { flex: 1 },
 });

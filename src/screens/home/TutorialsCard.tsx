@@ -6,6 +6,7 @@ import { countDoneAmong } from '../../domain/lessons/lessonStatus';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useAppSelector } from '../../store/hooks';
 import { selectLessonProgress } from '../../store/lessonsSlice';
+import { SPACING } from '../../theme/tokens';
 
 export function TutorialsCard() {
   const navigation = useStackNavigation();
@@ -31,5 +32,5 @@ export function TutorialsCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'center' },
+  card: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.gap },
 });

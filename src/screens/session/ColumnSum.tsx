@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { usePromptWidth } from '../../components/abacus/AbacusLayout';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -13,9 +14,11 @@ import { useLayout } from '../../hooks/useLayout';
 import { useSetting } from '../../hooks/useSetting';
 import { useTheme } from '../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { TermRow } from './TermRow';
+import { getRowWidthEm, TermRow } from './TermRow';
 
 const SIDE_WIDTH = 116;
+/** Three rows fit the card at this multiple of the usual height. */
+const SHORT_SUM_SCALE = 1.5;
 
 type ColumnSumProps = { problem: Problem; accessories: ReactNode };
 
@@ -32,7 +35,10 @@ export function ColumnSum({ problem, accessories }: ColumnSumProps) {
   const labels = terms.map(({ symbol, magnitude }) =>
     `${symbol} ${formatNumber(magnitude)}`.trim(),
   );
-  const rowHeight = (isCompact ? 28 : 38) * scale;
+  const minRowHeight = (isCompact ? 28 : 38) * scale;
+  const rowHeight = minRowHeight * (terms.length <= 3 ? SHORT_SUM_SCALE : 1);
+  const rowWidth = usePromptWidth() - SIDE_WIDTH * scale - SPACING.gutter;
+  const size = Math.min(rowHeight * 0.75, rowWidth / getRowWidthEm(terms));
   useAnnouncement(rowIndex > 0 ? labels[rowIndex] ?? null : null);
 
   useEffect(() => {
@@ -74,7 +80,7 @@ export function ColumnSum({ problem, accessories }: ColumnSumProps) {
               <TermRow
                 term={term}
                 terms={terms}
-                size={rowHeight * 0.75}
+                size={size}
                 color={termIndex < rowIndex ? 'mutedText' : 'text'}
               />
             </Touchable>

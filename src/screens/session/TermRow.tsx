@@ -4,6 +4,14 @@ import { formatNumber } from '../../domain/formatNumber';
 import type { Term } from '../../domain/problems/formatProblem';
 import type { ColorRole } from '../../theme/palettes';
 
+/** The width of a sign and the space after it, in characters. */
+const SIGN_WIDTH = 1.6;
+
+export function getRowWidthEm(terms: Term[]): number {
+  const maxMagnitude = Math.max(...terms.map(({ magnitude }) => magnitude));
+  return (formatNumber(maxMagnitude).length + SIGN_WIDTH) * TABULAR_WIDTH_EM;
+}
+
 type TermRowProps = {
   term: Term;
   /** All terms of the problem; the widest sets the width of every row. */
@@ -14,10 +22,7 @@ type TermRowProps = {
 
 /** One row of a stacked problem: the sign at the left, the digits aligned right. */
 export function TermRow({ term, terms, size, color }: TermRowProps) {
-  const widestText = formatNumber(
-    Math.max(...terms.map(({ magnitude }) => magnitude)),
-  );
-  const minWidth = (widestText.length + 1.6) * TABULAR_WIDTH_EM * size;
+  const minWidth = getRowWidthEm(terms) * size;
   return (
     <View style={[styles.row, { minWidth }]}>
       <Numeral size={size} color={color}>

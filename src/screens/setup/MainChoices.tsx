@@ -16,28 +16,27 @@ import {
 } from './choices';
 import { OperandCountCard } from './OperandCountCard';
 
-/** The choices of which problems to ask. */
-export function ProblemChoices({ mode, setup, onChange }: SetupFormProps) {
-  const isReading = isReadingDrill(mode, setup);
+export function OperationCard({ setup, onChange }: SetupFormProps) {
   return (
-    <>
-      {!isReading && (
-        <ChoiceCard
-          label="Operation"
-          detail={OPERATION_NAMES[setup.operation]}
-          segments={OPERATION_SEGMENTS}
-          selectedValue={setup.operation}
-          onChange={operation => onChange({ operation })}
-        />
-      )}
-      <ChoiceCard
-        label="Level"
-        detail={describeLevel(setup, isReading)}
-        segments={LEVEL_SEGMENTS}
-        selectedValue={setup.level}
-        onChange={level => onChange({ level })}
-      />
-    </>
+    <ChoiceCard
+      label="Operation"
+      detail={OPERATION_NAMES[setup.operation]}
+      segments={OPERATION_SEGMENTS}
+      selectedValue={setup.operation}
+      onChange={operation => onChange({ operation })}
+    />
+  );
+}
+
+export function LevelCard({ mode, setup, onChange }: SetupFormProps) {
+  return (
+    <ChoiceCard
+      label="Level"
+      detail={describeLevel(setup, isReadingDrill(mode, setup))}
+      segments={LEVEL_SEGMENTS}
+      selectedValue={setup.level}
+      onChange={level => onChange({ level })}
+    />
   );
 }
 

@@ -9,13 +9,13 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { TitleHeader } from '../../components/TitleHeader';
 import { MODE_NAMES } from '../../content/sessionText';
 import type { SessionMode } from '../../domain/sessions/setup';
-import { resolveSetup } from '../../domain/sessions/setupRules';
+import { isReadingDrill, resolveSetup } from '../../domain/sessions/setupRules';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { saveSetup, selectSetup } from '../../store/setupSlice';
 import { BestCard } from './BestCard';
 import type { SetupFormProps } from './ChoiceCard';
-import { LengthChoices, ProblemChoices } from './MainChoices';
+import { LengthChoices, LevelCard, OperationCard } from './MainChoices';
 import { MoreOptions } from './MoreOptions';
 import { SampleCard } from './SampleCard';
 import { VariantCard } from './VariantCard';
@@ -65,11 +65,12 @@ export function SetupScreen({
                 advice="New to anzan? Begin with **Read the beads**, under More options."
               />
             )}
-            <ProblemChoices {...form} />
+            {!isReadingDrill(mode, setup) && <OperationCard {...form} />}
           </>
         }
         second={
           <>
+            <LevelCard {...form} />
             <LengthChoices {...form} />
             {mode === 'challenge' && <BestCard setup={setup} />}
             {mode === 'relax' && <MistakesCard />}

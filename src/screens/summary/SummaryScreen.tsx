@@ -3,7 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Confetti } from '../../components/Confetti';
+import { NarrowContent } from '../../components/NarrowContent';
 import { NewBadges } from '../../components/NewBadges';
+import { PressDebounce } from '../../components/PressDebounce';
 import { Screen } from '../../components/Screen';
 import type { SessionResult } from '../../domain/sessions/result';
 import { useContentMetrics } from '../../hooks/useContentMetrics';
@@ -20,20 +22,20 @@ import { ResultCard } from './ResultCard';
 /** How far the indigo band extends below the top of the medal, in dp. */
 const BAND_DEPTH = 140;
 
-export function SummaryScreen({
-  route,
-}: StaticScreenProps<{ result: SessionResult; awards: SessionAwards }>) {
-  const { result, awards } = route.params;
+type SummaryProps = { result: SessionResult; awards: SessionAwards };
+
+function Summary({ result, awards }: SummaryProps) {
   const { plan } = result;
   const navigation = useStackNavigation();
   const { colors } = useTheme();
-  const { insets, height, isCompact, spacing, bottomSpacing } = useLayout();
+  const { insets, height, isCompact, scale, spacing, bottomSpacing } =
+    useLayout();
   const { edgePadding } = useContentMetrics();
   const hasMistakes = useAppSelector(state => selectMistakes(state).length > 0);
   const canRepeat = plan.origin.kind !== 'mistakes' || hasMistakes;
   const headline = getHeadline(result, awards);
   const topSpace = isCompact ? SPACING.sm : height * 0.06;
-  const bandHeight = topSpace + BAND_DEPTH;
+  const bandHeight = topSpace + BAND_DEPTH * scale;
 
   return (
     <Screen variant="banner">
@@ -50,7 +52,10 @@ export function SummaryScreen({
           {headline.isCelebration && <Confetti height={bandHeight - 70} />}
         </View>
         <View style={[styles.cards, edgePadding]}>
-          <ResultCard result={result} awards={awards} headline={headline} />
+          {/* A learner can still be tapping beads when a Challenge expires. */}
+          <PressDebounce isDebouncedOnMount>
+            <ResultCard result={result} awards={awards} headline={headline} />
+          </PressDebounce>
           <NewBadges badgeIds={awards.newBadgeIds} />
         </View>
       </ScrollView>
@@ -80,6 +85,14 @@ export function SummaryScreen({
         </ButtonRow>
       </View>
     </Screen>
+  );
+}
+
+export function SummaryScreen({ route }: StaticScreenProps<SummaryProps>) {
+  return (
+    <NarrowContent>
+      <Summary {...route.params} />
+    </NarrowContent>
   );
 }
 

@@ -70,5 +70,5 @@ export function SectionAccordion({
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0 },
+  card: { paddingHorizontal: 0, paddingVertical: 0, gap: 0 },
 });

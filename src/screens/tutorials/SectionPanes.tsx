@@ -84,6 +84,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: PANE_PADDING,
     paddingBottom: SPACING.gutter,
   },
-  section: { flexGrow: 1, padding: 0, borderWidth: 2 },
-  lessons: { flexGrow: 1, padding: 0, paddingTop: SPACING.sm },
+  section: {
+    flexGrow: 1,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    borderWidth: 2,
+  },
+  lessons: {
+    flexGrow: 1,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    paddingTop: SPACING.sm,
+  },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { NarrowContent } from '../../../components/NarrowContent';
 import type { Session } from '../useSession';
 import { FlashAnswer } from './FlashAnswer';
 import { FlashMiss } from './FlashMiss';
@@ -14,7 +15,11 @@ export function FlashSession({ session }: { session: Session }) {
   }
   // A session that is finished from a miss keeps showing it until the Summary.
   if (session.status !== 'answering') {
-    return <FlashMiss session={session} />;
+    return (
+      <NarrowContent>
+        <FlashMiss session={session} />
+      </NarrowContent>
+    );
   }
   return (
     <FlashDisplay

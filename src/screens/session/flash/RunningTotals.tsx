@@ -13,7 +13,7 @@ import { TermRow } from '../TermRow';
 
 export function RunningTotals({ problem }: { problem: Problem }) {
   const { colors } = useTheme();
-  const size = 24 * useLayout().scale;
+  const size = useLayout().isTablet ? 40 : 24;
   const terms = listTerms(problem);
   const totals = listRunningTotals(problem).map(total => formatNumber(total));
 
