@@ -37,9 +37,11 @@ export function ModeCard({
         <Text preset="title" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </Text>
-        <Text preset="caption" color="mutedText">
-          {caption}
-        </Text>
+        {!isRow && (
+          <Text preset="caption" color="mutedText">
+            {caption}
+          </Text>
+        )}
       </View>
     </TouchableCard>
   );
@@ -50,7 +52,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.sm,
   },
   rowText: { flex: 1 },
