@@ -12,8 +12,6 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const LARGE_FONT_SCALE = 1.15;
-
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary', shadow: 'raised' },
   secondary: { background: 'card', foreground: 'primaryText', shadow: 'card' },
@@ -59,7 +57,7 @@ export function Button({
   const layout = useLayout();
   const height = getButtonHeight(layout);
   // Large text needs the room of the icon and of the padding.
-  const hasLargeText = layout.fontScale > LARGE_FONT_SCALE;
+  const { hasLargeText } = layout;
   const { background, foreground, shadow }: VariantSpec =
     VARIANTS[isDisabled ? 'disabled' : variant];
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { CONTROL_MAX_SCALE } from '../theme/typography';
 import { BackButton } from './BackButton';
 import { HeaderRow } from './HeaderRow';
 import { ProgressBar } from './ProgressBar';
@@ -35,7 +36,7 @@ export function ProgressHeader({
       <Text
         preset="strong"
         color={isInverse ? 'onInverse' : 'text'}
-        maxScale={1.5}
+        maxScale={CONTROL_MAX_SCALE}
         aria-label={`${itemName} ${itemIndex + 1} of ${itemCount}`}
       >
         {`${itemIndex + 1} / ${itemCount}`}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { MIN_TARGET_SIZE } from '../theme/tokens';
+import { CONTROL_MAX_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,7 +14,12 @@ export function TextButton({ label, icon, onPress }: TextButtonProps) {
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} color={colors.primaryText} />
-      <Text preset="strong" color="primaryText" style={styles.label}>
+      <Text
+        preset="strong"
+        maxScale={CONTROL_MAX_SCALE}
+        color="primaryText"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -15,6 +15,7 @@ export type Layout = {
   scale: number;
   /** The system's text scale; 1 is the default. */
   fontScale: number;
+  hasLargeText: boolean;
   /** The gap between the header, the content and the controls. */
   spacing: number;
   /** The gap below the controls. A home bar's inset already provides most of it. */
@@ -24,6 +25,7 @@ export type Layout = {
 const TABLET_MIN_SIDE = 600;
 const COMPACT_MAX_HEIGHT = 680;
 const TABLET_SCALE = 1.25;
+const LARGE_FONT_SCALE = 1.15;
 
 export function createLayout(
   frame: { width: number; height: number },
@@ -43,6 +45,7 @@ export function createLayout(
     isCompact,
     scale: isTablet ? TABLET_SCALE : 1,
     fontScale,
+    hasLargeText: fontScale > LARGE_FONT_SCALE,
     spacing,
     bottomSpacing: Math.max(SPACING.xs, spacing - insets.bottom),
   };

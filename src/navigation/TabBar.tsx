@@ -10,6 +10,7 @@ import { Touchable } from '../components/Touchable';
 import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
 import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
+import { CONTROL_MAX_SCALE } from '../theme/typography';
 
 const TABS = [
   { name: 'Home', icon: 'home', testID: 'tab-home' },
@@ -52,7 +53,7 @@ function Tab({ name, icon, testID, isSelected, onPress }: TabProps) {
       <Animated.View style={iconStyle}>
         <Icon name={icon} color={colors[color]} size={24} />
       </Animated.View>
-      <Text preset="captionStrong" color={color} maxScale={1.5}>
+      <Text preset="captionStrong" color={color} maxScale={CONTROL_MAX_SCALE}>
         {name}
       </Text>
     </Touchable>

@@ -12,6 +12,9 @@ export const FONTS = {
 /** The smallest line height, in em, at which iOS does not clip Nunito. */
 export const LINE_HEIGHT_RATIO = 1.3;
 
+/** The limit on the system's text scale inside a control or a chip. */
+export const CONTROL_MAX_SCALE = 1.5;
+
 type TextPresetSpec = {
   fontFamily: string;
   fontSize: number;
@@ -28,7 +31,11 @@ export const TEXT_PRESETS = {
   bodyLarge: { fontFamily: FONTS.semiBold, fontSize: 18, maxScale: 2 },
   bodyExtraLarge: { fontFamily: FONTS.semiBold, fontSize: 22, maxScale: 2 },
   strong: { fontFamily: FONTS.bold, fontSize: 16, maxScale: 2 },
-  button: { fontFamily: FONTS.extraBold, fontSize: 17, maxScale: 1.5 },
+  button: {
+    fontFamily: FONTS.extraBold,
+    fontSize: 17,
+    maxScale: CONTROL_MAX_SCALE,
+  },
   title: { fontFamily: FONTS.extraBold, fontSize: 18, maxScale: 2 },
   titleLarge: { fontFamily: FONTS.black, fontSize: 22, maxScale: 1.6 },
   heading: { fontFamily: FONTS.black, fontSize: 28, maxScale: 1.3 },

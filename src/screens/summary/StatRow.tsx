@@ -45,11 +45,13 @@ export function StatRow(props: StatRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.gap,
+    alignContent: 'center',
+    columnGap: SPACING.gap,
     minHeight: 46,
     paddingHorizontal: SPACING.gap,
     borderRadius: RADIUS.control,
   },
-  label: { flex: 1 },
+  label: { flexGrow: 1, maxWidth: '80%' },
 });

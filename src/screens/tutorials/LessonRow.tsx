@@ -42,7 +42,7 @@ type LessonRowProps = { lesson: Lesson; isRecommended: boolean };
 
 export function LessonRow({ lesson, isRecommended }: LessonRowProps) {
   const { colors } = useTheme();
-  const { isTablet } = useLayout();
+  const { isTablet, hasLargeText } = useLayout();
   const navigation = useStackNavigation();
   const progressById = useAppSelector(selectLessonProgress);
   const status = getLessonStatus(LESSONS, lesson, progressById);
@@ -55,16 +55,25 @@ export function LessonRow({ lesson, isRecommended }: LessonRowProps) {
   };
 
   return (
-    <View style={[styles.row, isRecommended && recommendedStyle]}>
+    <View
+      style={[
+        styles.row,
+        hasLargeText && styles.wrapping,
+        isRecommended && recommendedStyle,
+      ]}
+    >
       <Touchable
         testID={`lesson-${lesson.id}`}
         label={lesson.title}
         accessibilityHint={isRecommended ? `Up next. ${caption}` : caption}
         onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
-        style={styles.lesson}
+        style={[
+          styles.lesson,
+          hasLargeText && [styles.wrapping, styles.fullLine],
+        ]}
       >
         <Icon name={icon} color={colors[color]} size={30} />
-        <View style={styles.text}>
+        <View style={[styles.text, hasLargeText && styles.fullLine]}>
           <Text preset="strong">{lesson.title}</Text>
           {isTablet && <Text preset="caption">{lesson.summary}</Text>}
           <Text preset="caption" color="mutedText">
@@ -101,9 +110,13 @@ const styles = StyleSheet.create({
     padding: SPACING.sm,
   },
   text: { flex: 1 },
+  // With large text a chip goes below the title, whose words it would break.
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  fullLine: { minWidth: '80%' },
   practice: {
     justifyContent: 'center',
     minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
     paddingRight: SPACING.sm,
   },
 });
