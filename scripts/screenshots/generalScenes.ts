@@ -15,6 +15,9 @@ export const GENERAL_SCENES: Scene[] = [
     name: 'empty',
     async run(page, capture) {
       await capture('home');
+      await openCard(page, 'tutorials');
+      await capture('tutorials');
+      await pressButton(page, 'Back');
       await openCard(page, 'progress');
       await capture('progress');
       await pressButton(page, 'Back');
@@ -28,6 +31,9 @@ export const GENERAL_SCENES: Scene[] = [
     async run(page, capture) {
       await page.getByTestId('tab-home').waitFor();
       await capture('home');
+      await openCard(page, 'tutorials');
+      await capture('tutorials');
+      await pressButton(page, 'Back');
       await openCard(page, 'progress');
       await capture('progress-1');
       await scrollToText(page, 'Seconds per problem');

@@ -51,24 +51,6 @@ function createLessonScene(lessonId: string, stepNumbers: number[]): Scene {
 }
 
 export const LESSON_SCENES: Scene[] = [
-  {
-    name: 'lesson-list-empty',
-    async run(page, capture) {
-      await capture('home');
-      await openCard(page, 'tutorials');
-      await capture('list');
-    },
-  },
-  {
-    name: 'lesson-list-full',
-    query: 'sample',
-    async run(page, capture) {
-      await page.getByTestId('tab-home').waitFor();
-      await capture('home');
-      await openCard(page, 'tutorials');
-      await capture('list');
-    },
-  },
   createLessonScene('read-parts', [1, 2, 3, 8]),
   createLessonScene('read-large-numbers', [1, 2]),
   createLessonScene('add-earth-beads', [9]),
