@@ -1,10 +1,5 @@
 import { useCallback, useLayoutEffect, useState } from 'react';
-import {
-  Easing,
-  type SharedValue,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import {
   type ColumnEvent,
@@ -17,9 +12,9 @@ import { getDigit } from '../../domain/abacus/digits';
 import type { Geometry } from '../../domain/abacus/geometry';
 import { useFeedback } from '../../hooks/useFeedback';
 import type { AbacusController, AbacusReset } from './abacusController';
+import { useBeadOffsets } from './useBeadOffsets';
 
 const SNAP_DURATION_MS = 40;
-const EASE_OUT = Easing.out(Easing.quad);
 
 export type ColumnMotion = {
   /** The position of each bead, from 0 (upper rest) to 1 (lower rest). */
@@ -33,11 +28,7 @@ function areOffsetsEqual(first: number[], second: number[]): boolean {
   return first.every((offset, beadIndex) => offset === second[beadIndex]);
 }
 
-/**
- * Runs one column on the UI thread and reports its digit to `controller`.
- * The five offsets animate as one value, so the beads keep their order in
- * every frame and cannot overlap.
- */
+/** Runs one column on the UI thread and reports its digit to `controller`. */
 export function useColumnMotion(
   controller: AbacusController,
   columnIndex: number,
@@ -51,7 +42,9 @@ export function useColumnMotion(
   const revision = useSharedValue(initialRevision);
   const initialSnapshot = createRestSnapshot(initialDigit);
   const snapshot = useSharedValue(initialSnapshot);
-  const offsets = useSharedValue(initialSnapshot.offsets);
+  const { offsets, scheduleOffsets, animateOffsets } = useBeadOffsets(
+    initialSnapshot.offsets,
+  );
 
   useLayoutEffect(() => {
     function applyReset(reset: AbacusReset) {
@@ -60,11 +53,10 @@ export function useColumnMotion(
       const digit = getDigit(reset.value, columnIndex);
       revision.set(reset.revision);
       if (digit !== previous.digit || previous.isTouched) {
-        const timing = { duration: reset.durationMs, easing: EASE_OUT };
         const next = createRestSnapshot(digit);
         state.set(createColumnState(digit));
         snapshot.set(next);
-        offsets.set(withTiming(next.offsets, timing));
+        animateOffsets(next.offsets, reset.durationMs);
       }
     }
     return controller.subscribeToReset(initialRevision, reset =>
@@ -77,7 +69,7 @@ export function useColumnMotion(
     state,
     snapshot,
     revision,
-    offsets,
+    animateOffsets,
   ]);
 
   const dispatchEvent = useCallback(
@@ -89,12 +81,11 @@ export function useColumnMotion(
       snapshot.set(next);
 
       if (!areOffsetsEqual(next.offsets, previous.offsets)) {
-        const timing = { duration: SNAP_DURATION_MS, easing: EASE_OUT };
-        offsets.set(
-          event.type === 'dragMove'
-            ? next.offsets
-            : withTiming(next.offsets, timing),
-        );
+        if (event.type === 'dragMove') {
+          scheduleOffsets(next.offsets);
+        } else {
+          animateOffsets(next.offsets, SNAP_DURATION_MS);
+        }
       }
 
       if (next.contactDigit !== previous.contactDigit) {
@@ -117,7 +108,8 @@ export function useColumnMotion(
       state,
       snapshot,
       revision,
-      offsets,
+      scheduleOffsets,
+      animateOffsets,
       playClick,
       reportColumn,
     ],

@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+
+const EASE_OUT = Easing.out(Easing.quad);
+
+/**
+ * The drawn positions of a column's beads, and the worklets that change them.
+ * The five offsets animate as one value, so the beads keep their order in
+ * every frame and cannot overlap.
+ */
+export function useBeadOffsets(initialOffsets: number[]) {
+  const offsets = useSharedValue(initialOffsets);
+  const pendingOffsets = useSharedValue<number[] | null>(null);
+
+  return useMemo(() => {
+    function applyPendingOffsets() {
+      'worklet';
+      const newOffsets = pendingOffsets.get();
+      if (newOffsets) {
+        pendingOffsets.set(null);
+        offsets.set(newOffsets);
+      }
+    }
+
+    /**
+     * Reanimated commits the view tree after each event that changes a style.
+     * Writing in the frame callback makes that one commit for all fingers.
+     */
+    function scheduleOffsets(newOffsets: number[]) {
+      'worklet';
+      pendingOffsets.set(newOffsets);
+      requestAnimationFrame(applyPendingOffsets);
+    }
+
+    function animateOffsets(newOffsets: number[], durationMs: number) {
+      'worklet';
+      pendingOffsets.set(null);
+      offsets.set(
+        withTiming(newOffsets, { duration: durationMs, easing: EASE_OUT }),
+      );
+    }
+
+    return { offsets, scheduleOffsets, animateOffsets };
+  }, [offsets, pendingOffsets]);
+}
