@@ -33,6 +33,14 @@ test('input stays touched until the last finger is lifted', () => {
   expect(listener).toHaveBeenLastCalledWith({ value: 1, isTouched: true });
 });
 
+test('a touch that moves no bead is not reported as a change', () => {
+  const controller = createAbacusController(3);
+  const listener = jest.fn();
+  controller.subscribeToChange(listener);
+  controller.reportColumn(createReport({ digit: 3, isTouched: true }));
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('setValue is not reported as input', () => {
   const controller = createAbacusController(0);
   const listener = jest.fn();

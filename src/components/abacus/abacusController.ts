@@ -83,13 +83,16 @@ export function createAbacusController(initialValue: number) {
       if (report.revision !== revision) {
         return;
       }
+      const previousValue = value;
       value = replaceDigit(value, report.columnIndex, report.digit);
       if (report.isTouched) {
         touchedColumns.add(report.columnIndex);
       } else {
         touchedColumns.delete(report.columnIndex);
       }
-      changeEmitter.emit();
+      if (value !== previousValue) {
+        changeEmitter.emit();
+      }
       emitInput();
     },
 

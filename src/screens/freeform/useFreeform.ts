@@ -23,7 +23,9 @@ export function useFreeform() {
   const [undoState, setUndoState] = useState<UndoState | null>(null);
 
   useAbacusInput(controller, ({ value }) => {
-    dispatch(setFreeformValue(value));
+    if (value !== selectFreeform(getState()).value) {
+      dispatch(setFreeformValue(value));
+    }
     if (undoState && value !== 0) {
       setUndoState(null);
     }
