@@ -32,6 +32,8 @@ export function createPreviewServices(query: URLSearchParams): Services {
     sound: createSound({ click, success, error }, appActivity),
     vibration: createFakeFeedback(),
     appActivity,
+    // react-native-web has no announcements.
+    screenReader: { announce() {} },
     createSeed: selectSeedSource(query),
   };
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { announceMessage } from '../hooks/useAnnouncement';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
 import { RADIUS, SPACING } from '../theme/tokens';
@@ -17,11 +17,11 @@ type Tone = keyof typeof TONES;
 
 export function showToast(tone: Tone, message: string): void {
   Toast.show({ type: tone, text1: message });
-  announceMessage(message);
 }
 
 function ToastView({ tone, message }: { tone: Tone; message?: string }) {
   const { colors, shadows } = useTheme();
+  useAnnouncement(message ?? null);
   const { icon, color } = TONES[tone];
   const toastStyle = {
     backgroundColor: colors.card,

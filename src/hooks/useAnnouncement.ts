@@ -1,16 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { stripEmphasis } from '../components/RichText';
-
-export function announceMessage(message: string): void {
-  AccessibilityInfo.announceForAccessibility(stripEmphasis(message));
-}
+import { useServices } from './useServices';
 
 /** Announces `message` to the screen reader on mount and after each change. */
 export function useAnnouncement(message: string | null): void {
+  const { screenReader } = useServices();
   useEffect(() => {
     if (message) {
-      announceMessage(message);
+      screenReader.announce(stripEmphasis(message));
     }
-  }, [message]);
+  }, [screenReader, message]);
 }

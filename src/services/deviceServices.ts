@@ -4,6 +4,7 @@ import success from '../../assets/sounds/success.wav';
 import { createAppActivity } from './appActivity';
 import { asyncStore } from './asyncStore';
 import { createSeed } from './createSeed';
+import { screenReader } from './screenReader';
 import { createSound } from './sound';
 import { systemClock } from './systemClock';
 import type { Services } from './types';
@@ -18,6 +19,7 @@ export function createDeviceServices(): Services {
     sound: createSound({ click, success, error }, appActivity),
     vibration,
     appActivity,
+    screenReader,
     createSeed,
   };
 }

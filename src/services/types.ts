@@ -26,6 +26,11 @@ export interface AppActivity {
   subscribe(listener: () => void): () => void;
 }
 
+export interface ScreenReader {
+  /** Speaks `message` after any speech in progress. */
+  announce(message: string): void;
+}
+
 /** Everything that the app needs from the device. The entry point supplies it. */
 export type Services = {
   store: Store;
@@ -33,6 +38,7 @@ export type Services = {
   sound: Feedback;
   vibration: Feedback;
   appActivity: AppActivity;
+  screenReader: ScreenReader;
   /** Returns the seed for the problems of a new session. */
   createSeed(): number;
 };

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { finishLesson } from '../../src/store/lessonsSlice';
 import { openCard, openTab, pressButton, renderApp } from '../support/app';
+import { listAnnouncements } from '../support/device';
 import {
   expectScreen,
   listEarnedBadgeIds,
@@ -18,6 +19,10 @@ describe('a failed Reset', () => {
   test('shows the failure toast', () => {
     expect(screen.getByText('Progress could not be saved')).toBeOnTheScreen();
     expect(screen.queryByText('Progress has been reset')).toBeNull();
+  });
+
+  test('announces the failure', () => {
+    expect(listAnnouncements()).toEqual(['Progress could not be saved']);
   });
 
   test('keeps what storage still holds', async () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { DEBOUNCE_MS } from '../../src/components/PressDebounce';
+import { screenReader } from '../../src/services/screenReader';
 import { createAppStore } from '../../src/store/createAppStore';
 import { updateSettings } from '../../src/store/settingsSlice';
 import { createFakeAppActivity } from '../fakes/fakeAppActivity';
@@ -38,6 +39,7 @@ export async function renderApp({
     sound: createFakeFeedback(),
     vibration: createFakeFeedback(),
     appActivity: createFakeAppActivity(),
+    screenReader,
     createSeed: () => ++seed,
     ...overrides,
   };

@@ -5,7 +5,9 @@ import { advanceTime } from './app';
 let backHandlers = [];
 
 beforeEach(() => {
-  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  jest
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+    .mockClear();
   // Jest resolves the iOS module, which never calls its handlers.
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, added) => {
     backHandlers = [added, ...backHandlers];
@@ -38,7 +40,7 @@ export async function suspendApp(services, durationMs: number) {
 
 export function listAnnouncements(): string[] {
   return jest
-    .mocked(AccessibilityInfo.announceForAccessibility)
+    .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
     .mock.calls.map(([message]) => message);
 }
 

@@ -1,15 +1,16 @@
 import { useEffect, useRef } from 'react';
 import { formatProblem } from '../../domain/problems/formatProblem';
 import { getJustSolvedRecord } from '../../domain/sessions/sessionReducer';
-import { announceMessage } from '../../hooks/useAnnouncement';
+import { useServices } from '../../hooks/useServices';
 import type { Session } from './useSession';
 
 /**
  * Announces the problem each time that it appears. The first announcement also
- * confirms the previous answer, since a second one would cut off the first.
+ * confirms the previous answer.
  */
 export function useProblemAnnouncement(session: Session): void {
   const { problem, problemIndex, isRunning, status, plan } = session;
+  const { screenReader } = useServices();
   const announcedIndex = useRef<number | null>(null);
   const isAsking = isRunning && status === 'answering';
   // Reveal has already announced its verdict.
@@ -21,7 +22,7 @@ export function useProblemAnnouncement(session: Session): void {
       const isFirst = announcedIndex.current !== problemIndex;
       announcedIndex.current = problemIndex;
       const prefix = isFirst && hasConfirmation ? 'Correct. Next: ' : '';
-      announceMessage(`${prefix}${formatProblem(problem)}`);
+      screenReader.announce(`${prefix}${formatProblem(problem)}`);
     }
-  }, [isAsking, problem, problemIndex, hasConfirmation]);
+  }, [screenReader, isAsking, problem, problemIndex, hasConfirmation]);
 }

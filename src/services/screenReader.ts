@@ -1,0 +1,11 @@
+import { AccessibilityInfo } from 'react-native';
+
+import type { ScreenReader } from './types';
+
+export const screenReader: ScreenReader = {
+  // Without `queue`, each announcement on iOS cuts off the one before it.
+  announce: message =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+      queue: true,
+    }),
+};
