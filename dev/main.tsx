@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { asyncStore } from '../src/services/asyncStore';
+import { setFontScale } from './fontScale';
 import { createPreviewServices } from './previewServices';
 
 const SAMPLE_LESSON_COUNT = 10;
@@ -8,6 +9,7 @@ const SAMPLE_LESSON_COUNT = 10;
 async function startPreview(container: HTMLElement) {
   const url = new URL(window.location.href);
   const services = createPreviewServices(url.searchParams);
+  setFontScale(Number(url.searchParams.get('fontScale') ?? 1));
 
   if (url.searchParams.has('sample')) {
     const { writeSampleProgress } = await import('./sampleProgress');

@@ -31,6 +31,7 @@ const { values: options } = parseArgs({
     scenes: { type: 'string', default: '' },
     sizes: { type: 'string', default: Object.keys(DEVICES).join() },
     themes: { type: 'string', default: 'Boxwood,Night' },
+    'font-scale': { type: 'string', default: '1' },
     output: { type: 'string', default: 'build/screenshots' },
   },
 });
@@ -47,7 +48,9 @@ async function captureScene(preview: Preview, { scene, size, theme }: Job) {
   await page.goto('/');
   await openTab(page, 'settings');
   await chooseOptions(page, theme);
-  await page.goto(`/?seed=12&${scene.query ?? ''}`);
+  await page.goto(
+    `/?seed=12&fontScale=${options['font-scale']}&${scene.query ?? ''}`,
+  );
   await scene.run(page, async (stateName, delayMs = SETTLE_DELAY_MS) => {
     await page.waitForTimeout(delayMs);
     const fileName = `${scene.name}-${stateName}.png`;

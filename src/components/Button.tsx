@@ -8,6 +8,7 @@ import {
   RADIUS,
   SPACING,
 } from '../theme/tokens';
+import { getFontSize, LINE_HEIGHT_RATIO } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,11 +37,17 @@ type ButtonProps = {
   isDisabled?: boolean;
   /** Takes the remaining width of a `ButtonRow`. */
   isWide?: boolean;
+  maxLineCount?: number;
   style?: StyleProp<ViewStyle>;
 };
 
-export function getButtonHeight({ isCompact, scale }: Layout): number {
-  return (isCompact ? MIN_TARGET_SIZE : BUTTON_HEIGHT) * scale;
+export function getButtonHeight(layout: Layout): number {
+  const { isCompact, scale } = layout;
+  const labelHeight = getFontSize('button', layout) * LINE_HEIGHT_RATIO;
+  return Math.max(
+    (isCompact ? MIN_TARGET_SIZE : BUTTON_HEIGHT) * scale,
+    Math.ceil(labelHeight) + SPACING.xs,
+  );
 }
 
 export function Button({
@@ -51,6 +58,7 @@ export function Button({
   isIconOnly = false,
   isDisabled = false,
   isWide = false,
+  maxLineCount = 1,
   style,
 }: ButtonProps) {
   const { colors, shadows } = useTheme();
@@ -89,7 +97,8 @@ export function Button({
         <Text
           preset="button"
           color={foreground}
-          numberOfLines={1}
+          isCentered
+          numberOfLines={maxLineCount}
           adjustsFontSizeToFit
           style={styles.label}
         >

@@ -3,11 +3,22 @@ import { useSetting } from '../hooks/useSetting';
 import { SPACING } from '../theme/tokens';
 import { PressDebounce, type PressDebounceProps } from './PressDebounce';
 
+type ButtonRowProps = PressDebounceProps & {
+  /** Moves a button that does not fit to a new line, instead of shrinking all. */
+  isWrapping?: boolean;
+};
+
 /** A debounced row of buttons, mirrored in the left-handed layout. */
-export function ButtonRow(props: PressDebounceProps) {
+export function ButtonRow({ isWrapping, ...props }: ButtonRowProps) {
   const isLeftHanded = useSetting('isLeftHanded');
   return (
-    <View style={[styles.row, isLeftHanded && styles.mirrored]}>
+    <View
+      style={[
+        styles.row,
+        isLeftHanded && styles.mirrored,
+        isWrapping && styles.wrapping,
+      ]}
+    >
       <PressDebounce {...props} />
     </View>
   );
@@ -15,5 +26,6 @@ export function ButtonRow(props: PressDebounceProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  wrapping: { flexWrap: 'wrap' },
   mirrored: { flexDirection: 'row-reverse' },
 });

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
 import { RADIUS, SPACING } from '../theme/tokens';
-import { CONTROL_MAX_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -37,7 +36,6 @@ export function Chip({ text, label, icon, tone = 'tinted' }: ChipProps) {
       {icon && <Icon name={icon} color={colors[foreground]} size={15} />}
       <Text
         preset="captionStrong"
-        maxScale={CONTROL_MAX_SCALE}
         color={foreground}
         aria-label={label}
         style={styles.text}

@@ -5,7 +5,7 @@ import type { TypedKey } from '../domain/problems/typedProblem';
 import { OPERATIONS } from '../domain/problems/types';
 import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
-import { RADIUS } from '../theme/tokens';
+import { RADIUS, SPACING } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -38,7 +38,12 @@ function Key({ keyValue, onKeyPress }: KeyProps) {
     }
     if (keyValue === 'clear') {
       const face = (
-        <Text preset="button" color="errorText" numberOfLines={1}>
+        <Text
+          preset="button"
+          color="errorText"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {KEY_LABELS.clear}
         </Text>
       );
@@ -102,6 +107,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.key,
   },
 });

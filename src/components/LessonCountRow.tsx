@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import type { Accent } from '../theme/palettes';
 import { SPACING } from '../theme/tokens';
 import { CardHeading } from './CardHeading';
@@ -26,9 +27,10 @@ export function LessonCountRow({
   lessonCount,
   children,
 }: LessonCountRowProps) {
+  const { hasExtraLargeText } = useLayout();
   return (
-    <View style={styles.row}>
-      <IconTile icon={icon} accent={accent} />
+    <View style={[styles.row, hasExtraLargeText && styles.denseRow]}>
+      {!hasExtraLargeText && <IconTile icon={icon} accent={accent} />}
       <View style={styles.progress}>
         <CardHeading title={title} detail={`${doneCount} of ${lessonCount}`} />
         <ProgressBar
@@ -43,5 +45,6 @@ export function LessonCountRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  denseRow: { gap: SPACING.xs },
   progress: { flex: 1, gap: 6 },
 });

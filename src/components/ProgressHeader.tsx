@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CONTROL_MAX_SCALE } from '../theme/typography';
 import { BackButton } from './BackButton';
 import { HeaderRow } from './HeaderRow';
 import { ProgressBar } from './ProgressBar';
@@ -36,7 +35,6 @@ export function ProgressHeader({
       <Text
         preset="strong"
         color={isInverse ? 'onInverse' : 'text'}
-        maxScale={CONTROL_MAX_SCALE}
         aria-label={`${itemName} ${itemIndex + 1} of ${itemCount}`}
       >
         {`${itemIndex + 1} / ${itemCount}`}

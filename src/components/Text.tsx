@@ -7,6 +7,7 @@ import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
 import type { ColorRole } from '../theme/palettes';
 import {
+  getFontSize,
   LINE_HEIGHT_RATIO,
   TEXT_PRESETS,
   type TextPreset,
@@ -16,8 +17,6 @@ export type TextProps = NativeTextProps & {
   preset?: TextPreset;
   color?: ColorRole;
   isCentered?: boolean;
-  /** Overrides the preset's limit on the system's text scale. */
-  maxScale?: number;
 };
 
 /**
@@ -28,14 +27,12 @@ export function Text({
   preset = 'body',
   color = 'text',
   isCentered = false,
-  maxScale = TEXT_PRESETS[preset].maxScale,
   style,
   ...nativeProps
 }: TextProps) {
   const { colors } = useTheme();
-  const { scale, fontScale } = useLayout();
-  const { fontFamily, fontSize: baseSize } = TEXT_PRESETS[preset];
-  const fontSize = baseSize * scale * Math.min(fontScale, maxScale);
+  const { fontFamily } = TEXT_PRESETS[preset];
+  const fontSize = getFontSize(preset, useLayout());
   // iOS cannot shrink a fixed line height, and falls back to a 4 pt font.
   const lineHeight = nativeProps.adjustsFontSizeToFit
     ? undefined

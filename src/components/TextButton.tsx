@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
 import { MIN_TARGET_SIZE } from '../theme/tokens';
-import { CONTROL_MAX_SCALE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,13 +11,15 @@ type TextButtonProps = { label: string; icon: IconName; onPress: () => void };
 /** A secondary action inside a card. */
 export function TextButton({ label, icon, onPress }: TextButtonProps) {
   const { colors } = useTheme();
+  const { hasExtraLargeText } = useLayout();
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
-      <Icon name={icon} color={colors.primaryText} />
+      {!hasExtraLargeText && <Icon name={icon} color={colors.primaryText} />}
       <Text
         preset="strong"
-        maxScale={CONTROL_MAX_SCALE}
         color="primaryText"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.label}
       >
         {label}
@@ -31,6 +33,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    maxWidth: '100%',
     minHeight: MIN_TARGET_SIZE,
     // The touch target extends into the card's padding.
     marginVertical: -8,

@@ -16,6 +16,8 @@ export type Layout = {
   /** The system's text scale; 1 is the default. */
   fontScale: number;
   hasLargeText: boolean;
+  /** True when text needs the room of decorative icons and pictures. */
+  hasExtraLargeText: boolean;
   /** The gap between the header, the content and the controls. */
   spacing: number;
   /** The gap below the controls. A home bar's inset already provides most of it. */
@@ -26,6 +28,7 @@ const TABLET_MIN_SIDE = 600;
 const COMPACT_MAX_HEIGHT = 680;
 const TABLET_SCALE = 1.25;
 const LARGE_FONT_SCALE = 1.15;
+const EXTRA_LARGE_FONT_SCALE = 1.4;
 
 export function createLayout(
   frame: { width: number; height: number },
@@ -46,6 +49,7 @@ export function createLayout(
     scale: isTablet ? TABLET_SCALE : 1,
     fontScale,
     hasLargeText: fontScale > LARGE_FONT_SCALE,
+    hasExtraLargeText: fontScale > EXTRA_LARGE_FONT_SCALE,
     spacing,
     bottomSpacing: Math.max(SPACING.xs, spacing - insets.bottom),
   };

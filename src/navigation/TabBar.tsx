@@ -10,7 +10,6 @@ import { Touchable } from '../components/Touchable';
 import { useLayout } from '../hooks/useLayout';
 import { useTheme } from '../hooks/useTheme';
 import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
-import { CONTROL_MAX_SCALE } from '../theme/typography';
 
 const TABS = [
   { name: 'Home', icon: 'home', testID: 'tab-home' },
@@ -53,7 +52,12 @@ function Tab({ name, icon, testID, isSelected, onPress }: TabProps) {
       <Animated.View style={iconStyle}>
         <Icon name={icon} color={colors[color]} size={24} />
       </Animated.View>
-      <Text preset="captionStrong" color={color} maxScale={CONTROL_MAX_SCALE}>
+      <Text
+        preset="captionStrong"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {name}
       </Text>
     </Touchable>
@@ -91,6 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.xs + 1,
   },
   landscapeTab: { flexDirection: 'row', gap: SPACING.sm },

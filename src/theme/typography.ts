@@ -12,9 +12,6 @@ export const FONTS = {
 /** The smallest line height, in em, at which iOS does not clip Nunito. */
 export const LINE_HEIGHT_RATIO = 1.3;
 
-/** The limit on the system's text scale inside a control or a chip. */
-export const CONTROL_MAX_SCALE = 1.5;
-
 type TextPresetSpec = {
   fontFamily: string;
   fontSize: number;
@@ -31,14 +28,19 @@ export const TEXT_PRESETS = {
   bodyLarge: { fontFamily: FONTS.semiBold, fontSize: 18, maxScale: 2 },
   bodyExtraLarge: { fontFamily: FONTS.semiBold, fontSize: 22, maxScale: 2 },
   strong: { fontFamily: FONTS.bold, fontSize: 16, maxScale: 2 },
-  button: {
-    fontFamily: FONTS.extraBold,
-    fontSize: 17,
-    maxScale: CONTROL_MAX_SCALE,
-  },
+  button: { fontFamily: FONTS.extraBold, fontSize: 17, maxScale: 2 },
   title: { fontFamily: FONTS.extraBold, fontSize: 18, maxScale: 2 },
   titleLarge: { fontFamily: FONTS.black, fontSize: 22, maxScale: 1.6 },
   heading: { fontFamily: FONTS.black, fontSize: 28, maxScale: 1.3 },
 } satisfies Record<string, TextPresetSpec>;
 
 export type TextPreset = keyof typeof TEXT_PRESETS;
+
+/** `scale` is the layout's factor, and `fontScale` the system's text scale. */
+export function getFontSize(
+  preset: TextPreset,
+  { scale, fontScale }: { scale: number; fontScale: number },
+): number {
+  const { fontSize, maxScale } = TEXT_PRESETS[preset];
+  return fontSize * scale * Math.min(fontScale, maxScale);
+}

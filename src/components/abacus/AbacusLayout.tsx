@@ -54,6 +54,7 @@ export function AbacusLayout({
             testID="prompt"
             persistentScrollbar
             alwaysBounceVertical={false}
+            style={styles.viewport}
             contentContainerStyle={[
               styles.gutter,
               styles.prompt,
@@ -91,6 +92,8 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   frame: { position: 'absolute' },
   gutter: { paddingHorizontal: SPACING.gutter },
-  prompt: { flexGrow: 1, paddingBottom: SPACING.sm },
+  // Keeps a prompt that scrolls apart from the controls.
+  viewport: { marginBottom: SPACING.xs },
+  prompt: { flexGrow: 1, paddingBottom: SPACING.xs },
   abacus: { alignItems: 'center', justifyContent: 'center' },
 });

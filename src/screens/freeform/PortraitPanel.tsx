@@ -14,7 +14,7 @@ import type { Freeform } from './useFreeform';
 /** Everything above the abacus in portrait. */
 export function PortraitPanel({ freeform }: { freeform: Freeform }) {
   const layout = useLayout();
-  const { isCompact, isTablet, spacing } = layout;
+  const { isCompact, isTablet, hasLargeText, spacing } = layout;
   const valueWidth =
     layout.width - 2 * (SPACING.gutter + getCardPadding(layout));
   const phoneValueSize = isCompact ? 36 : 64;
@@ -37,6 +37,7 @@ export function PortraitPanel({ freeform }: { freeform: Freeform }) {
             label="Undo"
             icon="undo"
             variant="tinted"
+            isIconOnly={isCompact && hasLargeText}
             onPress={freeform.undoClear}
             style={styles.undo}
           />

@@ -39,14 +39,16 @@ export function HeroCard({
   onPress,
 }: HeroCardProps) {
   const { abacus } = useTheme();
-  const { isTablet } = useLayout();
+  const { isTablet, hasExtraLargeText } = useLayout();
   const { hasTwoColumns } = useContentMetrics();
   const pictureSize = usePictureSize();
   const button = (
     <Button
       label={buttonLabel}
       onPress={onPress}
-      style={hasTwoColumns && styles.wideButton}
+      style={
+        hasTwoColumns && [styles.wideButton, isTablet && styles.tabletButton]
+      }
     />
   );
 
@@ -65,11 +67,13 @@ export function HeroCard({
           </View>
           {isTablet && button}
         </View>
-        <AbacusImage
-          value={Number(PICTURE_DIGITS.slice(0, pictureSize.columnCount))}
-          colors={abacus}
-          {...pictureSize}
-        />
+        {(isTablet || !hasExtraLargeText) && (
+          <AbacusImage
+            value={Number(PICTURE_DIGITS.slice(0, pictureSize.columnCount))}
+            colors={abacus}
+            {...pictureSize}
+          />
+        )}
         {!isTablet && hasTwoColumns && button}
       </View>
       {!isTablet && !hasTwoColumns && button}
@@ -82,5 +86,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   tabletRow: { gap: SPACING.lg, paddingLeft: SPACING.gap },
   summary: { flex: 1, gap: SPACING.lg },
-  wideButton: { width: 200 },
+  wideButton: { minWidth: 200 },
+  tabletButton: { alignSelf: 'flex-start' },
 });

@@ -62,6 +62,7 @@ export function TechniquesCard({ summary }: { summary: ProgressSummary }) {
           label={`Practise ${TECHNIQUE_NAMES[
             weakestTechnique.technique
           ].toLowerCase()}`}
+          maxLineCount={2}
           style={styles.action}
           onPress={() =>
             navigation.navigate('Session', {

@@ -19,11 +19,12 @@ export type Bar = {
 /** The last bar, the most recent, has the full color. */
 export function BarChart({ bars }: { bars: Bar[] }) {
   const { colors } = useTheme();
-  const maxHeight = MAX_BAR_HEIGHT * useLayout().scale;
+  const { scale, hasLargeText } = useLayout();
+  const maxHeight = MAX_BAR_HEIGHT * scale;
   const maxValue = Math.max(1, ...bars.map(bar => bar.value));
 
   return (
-    <View style={styles.chart}>
+    <View style={[styles.chart, hasLargeText && styles.spacedChart]}>
       {bars.map(({ value, valueText, axisText, label }, barIndex) => {
         const barStyle = {
           height: Math.max(MIN_BAR_HEIGHT, (value / maxValue) * maxHeight),
@@ -52,7 +53,6 @@ function ChartText({ text }: { text: string }) {
     <Text
       preset="captionStrong"
       color="mutedText"
-      maxScale={1.3}
       numberOfLines={1}
       adjustsFontSizeToFit
     >
@@ -63,6 +63,8 @@ function ChartText({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', alignItems: 'flex-end' },
+  // Large labels fill their slots, and would touch.
+  spacedChart: { gap: SPACING.xs },
   slot: { flex: 1, alignItems: 'center', gap: 2 },
   bar: { width: '76%', maxWidth: 56, borderRadius: SPACING.sm },
 });

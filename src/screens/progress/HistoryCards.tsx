@@ -14,6 +14,7 @@ import {
 } from '../../content/sessionText';
 import { getBestKey } from '../../domain/progress/bestScores';
 import type { ProgressSummary } from '../../domain/progress/progressSummary';
+import { useLayout } from '../../hooks/useLayout';
 import { useToday } from '../../hooks/useToday';
 import { selectAllBests } from '../../store/bestSlice';
 import { useAppSelector } from '../../store/hooks';
@@ -29,10 +30,11 @@ type HistoryRowProps = {
 };
 
 function HistoryRow({ icon, accent, title, caption, score }: HistoryRowProps) {
+  const { hasExtraLargeText } = useLayout();
   return (
-    <View accessible style={styles.row}>
-      <IconTile icon={icon} accent={accent} size={38} />
-      <View style={styles.text}>
+    <View accessible style={!hasExtraLargeText && styles.row}>
+      {!hasExtraLargeText && <IconTile icon={icon} accent={accent} size={38} />}
+      <View style={!hasExtraLargeText && styles.text}>
         <Text preset="strong">{title}</Text>
         <Text preset="caption" color="mutedText">
           {caption}

@@ -7,6 +7,7 @@ import { formatSeconds } from '../../content/sessionText';
 import { formatNumber } from '../../domain/formatNumber';
 import { formatProblem } from '../../domain/problems/formatProblem';
 import type { ProblemRecord } from '../../domain/sessions/result';
+import { useLayout } from '../../hooks/useLayout';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../theme/tokens';
@@ -41,6 +42,7 @@ function getVerdict({ outcome, wrongValues, wasSolutionShown }: ProblemRecord) {
 export function ReviewCard({ record }: { record: ProblemRecord }) {
   const { problem, outcome, wrongValues, durationMs } = record;
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   const navigation = useStackNavigation();
   const verdict = getVerdict(record);
   const answer = formatNumber(problem.answer);
@@ -65,7 +67,7 @@ export function ReviewCard({ record }: { record: ProblemRecord }) {
           </Text>
         )}
       </View>
-      <View style={styles.footer}>
+      <View style={[styles.footer, hasLargeText && styles.wrapping]}>
         <View style={styles.verdict}>
           <Icon name={verdict.icon} color={colors[verdict.color]} size={18} />
           <Text
@@ -90,8 +92,10 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.xs, borderWidth: 2 },
   text: { flexGrow: 1 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  wrapping: { flexWrap: 'wrap' },
   verdict: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -89,7 +89,13 @@ export function ColumnSum({ problem, accessories }: ColumnSumProps) {
       </View>
       <View style={[styles.side, { width: SIDE_WIDTH * scale }]}>
         <View style={styles.accessories}>{accessories}</View>
-        <Text preset="captionStrong" color="mutedText" isCentered>
+        <Text
+          preset="captionStrong"
+          color="mutedText"
+          isCentered
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {`Row ${rowIndex + 1} of ${terms.length}`}
         </Text>
         <View style={styles.stepper}>

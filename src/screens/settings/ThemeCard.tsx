@@ -14,7 +14,6 @@ import { useAppDispatch } from '../../store/hooks';
 import { updateSettings } from '../../store/settingsSlice';
 import { THEMES } from '../../theme/themes';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { CONTROL_MAX_SCALE } from '../../theme/typography';
 
 const GRID_COLUMN_COUNT = 3;
 const OPTION_PADDING = 5;
@@ -54,12 +53,7 @@ export function ThemeCard() {
               maxHeight={previewWidth}
               colors={THEMES[themeId].abacus}
             />
-            <Text
-              preset="captionStrong"
-              maxScale={CONTROL_MAX_SCALE}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <Text preset="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
               {THEMES[themeId].name}
             </Text>
           </Touchable>

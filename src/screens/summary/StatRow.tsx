@@ -27,10 +27,10 @@ export function StatRow(props: StatRowProps) {
     <View
       accessible
       aria-label={`${props.label}: ${props.value}`}
-      style={rowStyle}
+      style={[rowStyle, styles.wrapping]}
     >
       {title}
-      <Text preset="title" color="primaryText">
+      <Text preset="title" color="primaryText" style={styles.value}>
         {props.value}
       </Text>
     </View>
@@ -45,13 +45,13 @@ export function StatRow(props: StatRowProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     columnGap: SPACING.gap,
     minHeight: 46,
     paddingHorizontal: SPACING.gap,
     borderRadius: RADIUS.control,
   },
-  label: { flexGrow: 1, maxWidth: '80%' },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+  label: { flexGrow: 1, flexShrink: 1, maxWidth: '80%' },
+  value: { marginLeft: 'auto' },
 });

@@ -44,7 +44,7 @@ export function CompletionDialog({
       onDismiss={onDismiss}
     >
       <NewBadges badgeIds={completion.badgeIds} />
-      <ButtonRow isDebouncedOnMount>
+      <ButtonRow isDebouncedOnMount isWrapping>
         <Button
           label="Continue"
           variant={plan ? 'tinted' : 'primary'}

@@ -23,7 +23,7 @@ export function RunningTotals({ problem }: { problem: Problem }) {
         <Text preset="label" color="mutedText">
           Number
         </Text>
-        <Text preset="label" color="mutedText">
+        <Text preset="label" color="mutedText" style={styles.totalHeading}>
           Running total
         </Text>
       </View>
@@ -52,9 +52,10 @@ export function RunningTotals({ problem }: { problem: Problem }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
+  totalHeading: { flexShrink: 1, textAlign: 'right' },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.gap,
