@@ -30,14 +30,16 @@ export function StatRow(props: StatRowProps) {
       style={[rowStyle, styles.wrapping]}
     >
       {title}
-      <Text preset="title" color="primaryText" style={styles.value}>
+      <Text preset="title" color="primaryText" style={styles.trailing}>
         {props.value}
       </Text>
     </View>
   ) : (
     <Touchable label={props.label} onPress={props.onPress} style={rowStyle}>
       {title}
-      <Icon name="chevron-right" color={colors.primaryText} />
+      <View style={styles.trailing}>
+        <Icon name="chevron-right" color={colors.primaryText} />
+      </View>
     </Touchable>
   );
 }
@@ -53,5 +55,5 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   label: { flexGrow: 1, flexShrink: 1, maxWidth: '80%' },
-  value: { marginLeft: 'auto' },
+  trailing: { marginLeft: 'auto' },
 });
