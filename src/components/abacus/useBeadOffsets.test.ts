@@ -36,3 +36,19 @@ test('an animation discards offsets scheduled in the same frame', () => {
 
   expect(offsets.get()).toEqual([1]);
 });
+
+test('an animation moves the beads before its first frame', () => {
+  const { offsets, animateOffsets } = renderOffsets();
+
+  animateOffsets([1], 40);
+
+  expect(offsets.get()[0]).toBeCloseTo(0.66);
+});
+
+test('an animation of 0 ms ends at once', () => {
+  const { offsets, animateOffsets } = renderOffsets();
+
+  animateOffsets([1], 0);
+
+  expect(offsets.get()).toEqual([1]);
+});

@@ -1,7 +1,24 @@
 import { useMemo } from 'react';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
+const FRAME_MS = 1000 / 60;
 const EASE_OUT = Easing.out(Easing.quad);
+
+/**
+ * An ease-out of `durationMs` without its first frame. Reanimated draws that
+ * frame at progress 0, so the beads would answer a touch one frame late.
+ */
+function createTiming(durationMs: number) {
+  'worklet';
+  const skippedFraction = FRAME_MS / Math.max(FRAME_MS, durationMs);
+  return {
+    duration: durationMs * (1 - skippedFraction),
+    easing: (fraction: number) => {
+      'worklet';
+      return EASE_OUT(skippedFraction + fraction * (1 - skippedFraction));
+    },
+  };
+}
 
 /**
  * The drawn positions of a column's beads, and the worklets that change them.
@@ -35,9 +52,7 @@ export function useBeadOffsets(initialOffsets: number[]) {
     function animateOffsets(newOffsets: number[], durationMs: number) {
       'worklet';
       pendingOffsets.set(null);
-      offsets.set(
-        withTiming(newOffsets, { duration: durationMs, easing: EASE_OUT }),
-      );
+      offsets.set(withTiming(newOffsets, createTiming(durationMs)));
     }
 
     return { offsets, scheduleOffsets, animateOffsets };
