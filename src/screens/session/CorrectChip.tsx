@@ -4,14 +4,12 @@ import { Entrance } from '../../components/Entrance';
 import { formatNumber } from '../../domain/formatNumber';
 import type { ProblemRecord } from '../../domain/sessions/result';
 import { getJustSolvedRecord } from '../../domain/sessions/sessionReducer';
-import { useLayout } from '../../hooks/useLayout';
 import type { Session } from './useSession';
 
 const VISIBLE_DURATION_MS = 1800;
 
 /** Confirms the previous problem's answer briefly, without delaying the next. */
 export function CorrectChip({ session }: { session: Session }) {
-  const { hasLargeText } = useLayout();
   const record = getJustSolvedRecord(session);
   const [expiredRecord, setExpiredRecord] = useState<ProblemRecord | null>(
     null,
@@ -28,14 +26,12 @@ export function CorrectChip({ session }: { session: Session }) {
   if (!record || record === expiredRecord) {
     return null;
   }
-  const message = `${formatNumber(record.problem.answer)} is right`;
   return (
     <Entrance>
       <Chip
         tone="success"
         icon="check-bold"
-        text={hasLargeText ? 'Yes' : message}
-        label={message}
+        text={`${formatNumber(record.problem.answer)} is right`}
       />
     </Entrance>
   );
