@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
     minHeight: 30,
   },
   body: { flexGrow: 1, justifyContent: 'center' },
