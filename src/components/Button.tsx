@@ -98,8 +98,7 @@ export function Button({
           preset="button"
           color={foreground}
           isCentered
-          numberOfLines={maxLineCount}
-          adjustsFontSizeToFit
+          fitLineCount={maxLineCount}
           style={styles.label}
         >
           {label}

@@ -38,12 +38,7 @@ function Key({ keyValue, onKeyPress }: KeyProps) {
     }
     if (keyValue === 'clear') {
       const face = (
-        <Text
-          preset="button"
-          color="errorText"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text preset="button" color="errorText" fitLineCount={1}>
           {KEY_LABELS.clear}
         </Text>
       );

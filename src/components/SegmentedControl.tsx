@@ -57,12 +57,7 @@ export function SegmentedControl<Value>({
             {segment.icon ? (
               <Icon name={segment.icon} color={colors[foreground]} />
             ) : (
-              <Text
-                preset="strong"
-                color={foreground}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
+              <Text preset="strong" color={foreground} fitLineCount={1}>
                 {segment.text ?? segment.label}
               </Text>
             )}

@@ -17,6 +17,8 @@ export type TextProps = NativeTextProps & {
   preset?: TextPreset;
   color?: ColorRole;
   isCentered?: boolean;
+  /** Shrinks the font until the text fits in this many lines. */
+  fitLineCount?: number;
 };
 
 /**
@@ -27,20 +29,24 @@ export function Text({
   preset = 'body',
   color = 'text',
   isCentered = false,
+  fitLineCount,
   style,
   ...nativeProps
 }: TextProps) {
   const { colors } = useTheme();
   const { fontFamily } = TEXT_PRESETS[preset];
   const fontSize = getFontSize(preset, useLayout());
+  const isFitted = fitLineCount !== undefined;
   // iOS cannot shrink a fixed line height, and falls back to a 4 pt font.
-  const lineHeight = nativeProps.adjustsFontSizeToFit
+  const lineHeight = isFitted
     ? undefined
     : Math.ceil(fontSize * LINE_HEIGHT_RATIO);
 
   return (
     <NativeText
       allowFontScaling={false}
+      adjustsFontSizeToFit={isFitted}
+      numberOfLines={fitLineCount}
       style={[
         { fontFamily, fontSize, lineHeight, color: colors[color] },
         preset === 'label' && styles.label,

@@ -18,8 +18,7 @@ export function TextButton({ label, icon, onPress }: TextButtonProps) {
       <Text
         preset="strong"
         color="primaryText"
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        fitLineCount={1}
         style={styles.label}
       >
         {label}

@@ -52,12 +52,7 @@ function Tab({ name, icon, testID, isSelected, onPress }: TabProps) {
       <Animated.View style={iconStyle}>
         <Icon name={icon} color={colors[color]} size={24} />
       </Animated.View>
-      <Text
-        preset="captionStrong"
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text preset="captionStrong" color={color} fitLineCount={1}>
         {name}
       </Text>
     </Touchable>

@@ -50,25 +50,13 @@ export function PortraitPanel({ freeform }: { freeform: Freeform }) {
         ]}
       >
         <View style={styles.columnOption}>
-          <Text
-            preset="label"
-            color="mutedText"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            aria-hidden
-          >
+          <Text preset="label" color="mutedText" fitLineCount={1} aria-hidden>
             Columns
           </Text>
           <ColumnCountControl onChange={freeform.changeColumnCount} />
         </View>
         <View style={styles.decimalOption}>
-          <Text
-            preset="label"
-            color="mutedText"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            aria-hidden
-          >
+          <Text preset="label" color="mutedText" fitLineCount={1} aria-hidden>
             Decimal places
           </Text>
           <DecimalCountControl />

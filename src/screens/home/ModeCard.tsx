@@ -34,7 +34,7 @@ export function ModeCard({
     >
       <IconTile icon={icon} accent={accent} />
       <View style={isRow && styles.rowText}>
-        <Text preset="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text preset="title" fitLineCount={1}>
           {title}
         </Text>
         {!isRow && (

@@ -50,12 +50,7 @@ export function BarChart({ bars }: { bars: Bar[] }) {
 
 function ChartText({ text }: { text: string }) {
   return (
-    <Text
-      preset="captionStrong"
-      color="mutedText"
-      numberOfLines={1}
-      adjustsFontSizeToFit
-    >
+    <Text preset="captionStrong" color="mutedText" fitLineCount={1}>
       {text}
     </Text>
   );

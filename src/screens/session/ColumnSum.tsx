@@ -93,8 +93,7 @@ export function ColumnSum({ problem, accessories }: ColumnSumProps) {
           preset="captionStrong"
           color="mutedText"
           isCentered
-          numberOfLines={1}
-          adjustsFontSizeToFit
+          fitLineCount={1}
         >
           {`Row ${rowIndex + 1} of ${terms.length}`}
         </Text>

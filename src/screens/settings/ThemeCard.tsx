@@ -53,7 +53,7 @@ export function ThemeCard() {
               maxHeight={previewWidth}
               colors={THEMES[themeId].abacus}
             />
-            <Text preset="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+            <Text preset="captionStrong" fitLineCount={1}>
               {THEMES[themeId].name}
             </Text>
           </Touchable>
