@@ -33,7 +33,7 @@ export function createPreviewServices(query: URLSearchParams): Services {
     vibration: createFakeFeedback(),
     appActivity,
     // react-native-web has no announcements.
-    screenReader: { announce() {} },
+    screenReader: { announceMessage() {} },
     createSeed: selectSeedSource(query),
   };
 }

@@ -64,7 +64,7 @@ export function Button({
   const { colors, shadows } = useTheme();
   const layout = useLayout();
   const height = getButtonHeight(layout);
-  // Large text needs the room of the icon and of the padding.
+  // Large text takes the width of the icon and of part of the padding.
   const { hasLargeText } = layout;
   const { background, foreground, shadow }: VariantSpec =
     VARIANTS[isDisabled ? 'disabled' : variant];

@@ -7,7 +7,7 @@ export function useAnnouncement(message: string | null): void {
   const { screenReader } = useServices();
   useEffect(() => {
     if (message) {
-      screenReader.announce(stripEmphasis(message));
+      screenReader.announceMessage(stripEmphasis(message));
     }
   }, [screenReader, message]);
 }

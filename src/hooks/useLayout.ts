@@ -16,7 +16,7 @@ export type Layout = {
   /** The system's text scale; 1 is the default. */
   fontScale: number;
   hasLargeText: boolean;
-  /** True when text needs the room of decorative icons and pictures. */
+  /** True above `EXTRA_LARGE_FONT_SCALE`; decorative icons and pictures are omitted. */
   hasExtraLargeText: boolean;
   /** The gap between the header, the content and the controls. */
   spacing: number;

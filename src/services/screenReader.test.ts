@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { screenReader } from './screenReader';
 
 test('an announcement is queued behind the speech in progress', () => {
-  screenReader.announce('Correct');
+  screenReader.announceMessage('Correct');
 
   expect(
     AccessibilityInfo.announceForAccessibilityWithOptions,

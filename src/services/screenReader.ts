@@ -4,7 +4,7 @@ import type { ScreenReader } from './types';
 
 export const screenReader: ScreenReader = {
   // Without `queue`, each announcement on iOS cuts off the one before it.
-  announce: message =>
+  announceMessage: message =>
     AccessibilityInfo.announceForAccessibilityWithOptions(message, {
       queue: true,
     }),

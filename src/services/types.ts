@@ -28,7 +28,7 @@ export interface AppActivity {
 
 export interface ScreenReader {
   /** Speaks `message` after any speech in progress. */
-  announce(message: string): void;
+  announceMessage(message: string): void;
 }
 
 /** Everything that the app needs from the device. The entry point supplies it. */

@@ -6,7 +6,7 @@ const EASE_OUT = Easing.out(Easing.quad);
 
 /**
  * An ease-out of `durationMs` without its first frame. Reanimated draws that
- * frame at progress 0, so the beads would answer a touch one frame late.
+ * frame at or near progress 0, which would add a frame of touch latency.
  */
 function createTiming(durationMs: number) {
   'worklet';

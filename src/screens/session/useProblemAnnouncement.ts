@@ -22,7 +22,7 @@ export function useProblemAnnouncement(session: Session): void {
       const isFirst = announcedIndex.current !== problemIndex;
       announcedIndex.current = problemIndex;
       const prefix = isFirst && hasConfirmation ? 'Correct. Next: ' : '';
-      screenReader.announce(`${prefix}${formatProblem(problem)}`);
+      screenReader.announceMessage(`${prefix}${formatProblem(problem)}`);
     }
   }, [screenReader, isAsking, problem, problemIndex, hasConfirmation]);
 }
